@@ -12,6 +12,10 @@ from pydantic import TypeAdapter
 # Clause punctuation is a token, so a phrase cannot match across it. Apostrophes and
 # hyphens are separators, so "mother's" matches "mother" with either apostrophe.
 _TOKEN_PATTERN = re.compile(r"\w+|[.,;:!?]")
+# Phrases that are common in dream reports and contain a word form in an unrelated sense.
+_EXCLUDED_PHRASE_PATTERN = re.compile(
+    r"\b(?:falling (?:asleep|back asleep|apart|in love|out)|ice cream|dead end)\b"
+)
 
 
 @dataclass(frozen=True)
@@ -52,7 +56,8 @@ def load_symbol_entries() -> tuple[SymbolEntry, ...]:
 
 
 def _tokenize_text(text: str) -> tuple[str, ...]:
-    return tuple(_TOKEN_PATTERN.findall(text.casefold()))
+    filtered_text = _EXCLUDED_PHRASE_PATTERN.sub(".", text.casefold())
+    return tuple(_TOKEN_PATTERN.findall(filtered_text))
 
 
 @cache
