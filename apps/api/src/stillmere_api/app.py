@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -20,6 +21,8 @@ from stillmere_api.settings import Settings
 
 def create_base_app(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Return the routes and middleware without services, which suffices for the OpenAPI file."""
+    # At DEBUG, sse-starlette logs every event, and therefore the text of every reply.
+    logging.getLogger("sse_starlette").setLevel(logging.INFO)
     app = FastAPI(
         title="Stillmere API",
         version=version("stillmere-api"),

@@ -3,10 +3,24 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+def _check_database_url(url: str) -> str:
+    try:
+        make_url(url)
+    except ArgumentError:
+        # The original message can quote part of the password.
+        raise ValueError("the URL cannot be parsed") from None
+    return url
+
+
+DatabaseUrl = Annotated[
+    str, Field(pattern=r"^postgres(ql)?://", repr=False), AfterValidator(_check_database_url)
+]
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
 

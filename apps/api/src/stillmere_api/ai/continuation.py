@@ -11,6 +11,7 @@ from contextlib import aclosing
 from stillmere_api.ai.language_model import TextStream
 
 _MAX_OVERLAP_LENGTH = 30
+_WORD_START = re.compile(r"[\w(*“‘«¿¡]")
 
 
 def get_overlap(partial_reply: str) -> str:
@@ -27,21 +28,21 @@ async def remove_overlap(partial_reply: str, fragments: TextStream) -> TextStrea
     prefix = ""
     async with aclosing(fragments):
         async for fragment in fragments:
-            prefix = (prefix + fragment).lstrip()
-            if not any(repetition.startswith(prefix.rstrip()) for repetition in repetitions):
+            prefix += fragment
+            if not any(repetition.startswith(prefix.strip()) for repetition in repetitions):
                 break
         else:
             return
-        text = _remove_repetition(prefix, repetitions)
-        yield text.lstrip() if partial_reply[-1].isspace() else text
+        trailing_whitespace = partial_reply.removeprefix(partial_reply.rstrip())
+        yield _remove_repetition(prefix, repetitions).removeprefix(trailing_whitespace)
         async for fragment in fragments:
             yield fragment
 
 
 def _remove_repetition(prefix: str, repetitions: tuple[str, ...]) -> str:
     for repetition in repetitions:
-        if prefix.startswith(repetition):
-            return prefix.removeprefix(repetition)
+        if prefix.lstrip().startswith(repetition):
+            return prefix.lstrip().removeprefix(repetition)
     # Scripts with wide characters, such as Chinese and Japanese, do not separate words.
-    needs_space = prefix[0].isalnum() and unicodedata.east_asian_width(prefix[0]) != "W"
+    needs_space = _WORD_START.match(prefix) and unicodedata.east_asian_width(prefix[0]) != "W"
     return f" {prefix}" if needs_space else prefix

@@ -1,4 +1,5 @@
 import re
+import sys
 from collections.abc import Sequence
 
 from stillmere_api.ai.language_model import LanguageModel, PromptMessage
@@ -9,14 +10,16 @@ from stillmere_api.schemas.dreams import DreamInterpretation, DreamSymbol, Inter
 
 _SYSTEM_PROMPT = read_prompt("dream.txt")
 _TEMPERATURE = 0.6
+_PROMPT_ENTRY_COUNT = 6
 
 
 async def generate_interpretation(
     language_model: LanguageModel, request: InterpretDreamRequest
 ) -> DreamInterpretation:
     """Ask the model, and once more if its output is invalid. This does not moderate."""
-    entries = find_symbol_entries("\n".join([request.title, request.description, *request.tags]))
-    prompt = _build_prompt(request, entries)
+    dream_text = "\n".join([request.title, request.description, *request.tags])
+    entries = find_symbol_entries(dream_text, limit=sys.maxsize)
+    prompt = _build_prompt(request, entries[:_PROMPT_ENTRY_COUNT])
 
     async def request_output() -> DreamInterpretation:
         return await language_model.generate_object(
@@ -65,11 +68,16 @@ def _normalize_symbols(
 ) -> list[DreamSymbol]:
     """Apply the guide's names and drop duplicates, because the app counts symbols by name."""
     guide_names = {
-        form.casefold(): entry.name for entry in entries for form in (entry.name, *entry.word_forms)
+        _build_lookup_key(form): entry.name
+        for entry in entries
+        for form in (entry.name, *entry.word_forms)
     }
     unique_symbols: dict[str, DreamSymbol] = {}
     for item in symbols:
-        form = re.sub(r"^(?:the|an?) ", "", item.symbol.casefold())
-        name = guide_names.get(form, item.symbol)
-        unique_symbols.setdefault(name.casefold(), item.model_copy(update={"symbol": name}))
+        name = guide_names.get(_build_lookup_key(item.symbol), item.symbol)
+        unique_symbols.setdefault(_build_lookup_key(name), item.model_copy(update={"symbol": name}))
     return list(unique_symbols.values())
+
+
+def _build_lookup_key(name: str) -> str:
+    return re.sub(r"^(?:the|an?) ", "", name.casefold())

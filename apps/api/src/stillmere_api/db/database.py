@@ -8,15 +8,18 @@ from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from stillmere_api.errors import ApiError, ErrorCode
 
 _TIMEOUT_SECONDS = 5
+_LIBPQ_DEFAULTS = {
+    "connect_timeout": str(_TIMEOUT_SECONDS),
+    "tcp_user_timeout": str(_TIMEOUT_SECONDS * 1000),
+}
 
 logger = logging.getLogger(__name__)
 
 
 def build_engine_url(database_url: str) -> URL:
-    """Add the driver and a default `connect_timeout` to a plain postgresql:// URL."""
+    """Add the driver and default timeouts to a plain postgresql:// URL."""
     url = make_url(database_url)
-    query = {"connect_timeout": str(_TIMEOUT_SECONDS), **url.query}
-    return url.set(drivername="postgresql+psycopg", query=query)
+    return url.set(drivername="postgresql+psycopg", query={**_LIBPQ_DEFAULTS, **url.query})
 
 
 class Database:

@@ -16,14 +16,10 @@ def connect_or_exit(url: URL) -> Connection:
         raise SystemExit(f"Cannot connect to PostgreSQL. Check DATABASE_URL ({reason}).") from None
 
 
-def build_alembic_config(database_url: str) -> Config:
+def migrate_database(database_url: str) -> None:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "stillmere_api.db:migrations")
-    return config
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+    command.upgrade(config, "head")
 
 
 def main() -> None:

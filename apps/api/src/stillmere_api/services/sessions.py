@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cached_property
 from uuid import UUID, uuid4
 
 import jwt
@@ -66,11 +67,15 @@ class SessionService:
             raise ApiError(ErrorCode.TOKEN_INVALID)
         return Principal(claims.sub, status.email, claims.sid)
 
+    @cached_property
+    def _signing_key(self) -> jwt.Key:
+        return jwt.Key.load(self.secret.get_secret_value(), _ALGORITHM)
+
     def _decode_token(self, token: str) -> _Claims:
         try:
             payload = jwt.decode(
                 token,
-                self.secret.get_secret_value(),
+                self._signing_key,
                 algorithms=[_ALGORITHM],
                 # The caller checks `exp`, because `account_deleted` takes precedence over expiry.
                 options={"verify_exp": False, "verify_iat": False},
@@ -88,5 +93,5 @@ class SessionService:
             "iat": now,
             "exp": now + _TOKEN_LIFETIME,
         }
-        token = jwt.encode(payload, self.secret.get_secret_value(), _ALGORITHM)
+        token = jwt.encode(payload, self._signing_key, _ALGORITHM)
         return AuthSession(access_token=token, user_id=principal.user_id, email=principal.email)

@@ -1,0 +1,45 @@
+"""Servers on loopback ports."""
+
+import asyncio
+import socket
+from contextlib import aclosing
+
+import httpx
+import pytest
+import uvicorn
+from aiohttp import test_utils
+
+from stillmere_api.ai.chat_completions import ChatCompletionsClient
+from stillmere_api.settings import LanguageModelSettings
+from tests.support.model_server import ModelServer
+
+
+@pytest.fixture
+def model_server():
+    return ModelServer()
+
+
+@pytest.fixture
+async def model_client(model_server):
+    """The production client, connected to `model_server`."""
+    async with test_utils.RawTestServer(model_server.handle_request) as server:
+        settings = LanguageModelSettings(
+            llm_base_url=str(server.make_url("/v1")), llm_model="test-model", llm_api_key="test-key"
+        )
+        async with aclosing(ChatCompletionsClient(settings)) as client:
+            yield client
+
+
+@pytest.fixture
+async def live_client(app, auth_headers):
+    """A signed-in client that reaches `app` through Uvicorn, so responses are not buffered."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None, ws="none"))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        server_task = asyncio.create_task(server.serve([listener]))
+        async with httpx.AsyncClient(
+            base_url=base_url, headers=auth_headers, timeout=60, trust_env=False
+        ) as client:
+            yield client
+        server.should_exit = True
+        await server_task
