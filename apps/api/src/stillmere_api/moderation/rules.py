@@ -58,8 +58,8 @@ class _CompiledGroup:
         self.unless = compile_pattern(group.unless) if group.unless else None
 
     def matches_text(self, text: str, tokens: set[str]) -> bool:
-        match_count = sum(rule.matches_text(text, tokens) for rule in self.rules)
-        if match_count < self.minimum_matches:
+        candidates = [rule for rule in self.rules if rule.is_candidate(tokens)]
+        if sum(rule.matches_text(text, tokens) for rule in candidates) < self.minimum_matches:
             return False
         return self.unless is None or not self.unless.search(text)
 
