@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from stillmere_api.errors import ApiError, ErrorCode
 
 _TIMEOUT_SECONDS = 5
+# In a burst of streams, requests queue for seconds although PostgreSQL is healthy.
+_POOL_TIMEOUT_SECONDS = 20
 _LIBPQ_DEFAULTS = {
     "connect_timeout": str(_TIMEOUT_SECONDS),
     "tcp_user_timeout": str(_TIMEOUT_SECONDS * 1000),
@@ -28,9 +30,9 @@ class Database:
             build_engine_url(database_url),
             # Most requests run single statements, which need no BEGIN and COMMIT round trips.
             isolation_level="AUTOCOMMIT",
-            pool_size=10,
+            pool_size=20,
             max_overflow=0,
-            pool_timeout=_TIMEOUT_SECONDS,
+            pool_timeout=_POOL_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             hide_parameters=True,
         )
