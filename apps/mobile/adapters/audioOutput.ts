@@ -1,0 +1,5 @@
+export type AudioOutput = object;
+
+export function createDeviceAudioOutput(): AudioOutput {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type DocumentExchange = object;
+
+export const deviceDocumentExchange: DocumentExchange = {};

@@ -1,0 +1,3 @@
+export type FileStorage = object;
+
+export const deviceFileStorage: FileStorage = {};

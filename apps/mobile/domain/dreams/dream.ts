@@ -1,0 +1,42 @@
+import { InterpretDreamRequest, WakeEmotion } from "@stillmere/shared/schemas";
+import * as z from "zod";
+import { timestampSchema } from "../timestamp";
+
+const { title, description, tags } = InterpretDreamRequest.shape;
+
+export const dreamSchema = z.object({
+  id: z.uuid(),
+  title,
+  description,
+  /** A calendar date, `YYYY-MM-DD`, with no time zone. */
+  dreamDate: z.iso.date(),
+  wakeEmotion: WakeEmotion,
+  recurring: z.boolean(),
+  tags,
+  lifeContext: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+/** Unsaved editor content. Its `id` is the dream's id, or "new". */
+export const dreamDraftSchema = dreamSchema
+  .omit({ createdAt: true })
+  .extend({ id: z.string(), title: z.string(), description: z.string() });
+
+export const interpretationSchema = z.object({
+  id: z.uuid(),
+  dreamId: z.uuid(),
+  symbols: z.array(z.object({ symbol: z.string(), reflection: z.string() })),
+  themes: z.array(z.string()),
+  wakingLinks: z.string(),
+  questions: z.array(z.string()),
+  /** The dream's description when the interpretation was requested. */
+  sourceDescription: z.string(),
+  status: z.enum(["pending", "done", "failed"]),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type DreamEntry = z.infer<typeof dreamSchema>;
+export type DreamDraft = z.infer<typeof dreamDraftSchema>;
+export type Interpretation = z.infer<typeof interpretationSchema>;

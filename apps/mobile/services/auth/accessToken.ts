@@ -1,0 +1,45 @@
+import type { AuthSession } from "@stillmere/shared/api";
+import { isTokenRefreshDue } from "../../domain/credentials";
+import { isTokenRejection } from "../../domain/requestError";
+import type { Authorizer } from "../../lib/accountApi";
+import type { AccountStores } from "../../store/accountStores";
+import { subscribeToResume } from "../deviceEvents";
+import { runInBackground } from "../errorReporting";
+import type { Account } from "../runtime";
+import { saveCredentials } from "./credentialStorage";
+
+export function createAuthorizer(authStore: AccountStores["auth"]): Authorizer {
+  return async (request) => {
+    const { accessToken } = authStore.getState().credentials;
+    try {
+      return await request({ Authorization: `Bearer ${accessToken}` });
+    } catch (error) {
+      const isCurrentToken = accessToken === authStore.getState().credentials.accessToken;
+      if (isCurrentToken && isTokenRejection(error)) {
+        authStore.setState({ isTokenRejected: true });
+      }
+      throw error;
+    }
+  };
+}
+
+export async function replaceAccessToken(
+  account: Account,
+  session: AuthSession,
+): Promise<void> {
+  const credentials = await saveCredentials(account.runtime, session);
+  account.stores.auth.setState({ credentials, isTokenRejected: false });
+}
+
+export function startTokenRefresh(account: Account): void {
+  const refresh = (): void =>
+    runInBackground(account.runtime, refreshTokenIfDue(account));
+  refresh();
+  subscribeToResume(account, refresh);
+}
+
+async function refreshTokenIfDue(account: Account): Promise<void> {
+  const { credentials } = account.stores.auth.getState();
+  if (!isTokenRefreshDue(credentials, new Date())) return;
+  await replaceAccessToken(account, await account.api.refreshToken());
+}

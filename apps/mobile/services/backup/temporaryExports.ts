@@ -1,0 +1,3 @@
+import type { AppRuntime } from "../runtime";
+
+export function removeTemporaryExports(_: AppRuntime): void {}

@@ -1,0 +1,3 @@
+import type { Account } from "../runtime";
+
+export function startEntitlementChecks(_: Account): void {}

@@ -1,0 +1,3 @@
+import type { Account } from "../runtime";
+
+export function recoverInterruptedInterpretations(_: Account): void {}

@@ -1,0 +1,7 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+export type PasscodeState = object;
+
+export function createPasscodeStore(): StoreApi<PasscodeState> {
+  return createStore<PasscodeState>(() => ({}));
+}
