@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RADIUS, SPACING } from "../../constants/tokens";
+import { createStylesHook, useColors } from "../../context/PaletteContext";
+import { useDependencies } from "../../context/RuntimeContext";
+import { AppText } from "./AppText";
+import { PressableCard } from "./Card";
+import { Icon } from "./Icon";
+
+interface SelectableCardProps {
+  role: "checkbox" | "radio";
+  title: string;
+  description?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  leading?: ReactNode;
+  /** Shown beside the title. */
+  badge?: ReactNode;
+}
+
+export function SelectableCard({
+  role,
+  title,
+  description,
+  isSelected,
+  onPress,
+  leading,
+  badge,
+}: SelectableCardProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const { haptics } = useDependencies();
+
+  function handlePress(): void {
+    haptics.playSelection();
+    onPress();
+  }
+
+  return (
+    <PressableCard
+      role={role}
+      aria-checked={isSelected}
+      aria-label={description ? `${title}, ${description}` : title}
+      onPress={handlePress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {description !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        {isSelected && <Icon name="checkmark" color={colors.onPrimary} size={16} />}
+      </View>
+    </PressableCard>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  selectedCard: {
+    padding: SPACING.lg - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySoft,
+  },
+  text: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
+  indicator: {
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  selectedIndicator: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

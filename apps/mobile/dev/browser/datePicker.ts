@@ -1,0 +1,3 @@
+import type { DatePicker } from "../../adapters/datePicker";
+
+export const browserDatePicker: DatePicker = {};

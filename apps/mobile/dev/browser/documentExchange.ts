@@ -1,0 +1,3 @@
+import type { DocumentExchange } from "../../adapters/documentExchange";
+
+export const browserDocumentExchange: DocumentExchange = {};

@@ -1,0 +1,3 @@
+import type { FileStorage } from "../../adapters/fileStorage";
+
+export const browserFileStorage: FileStorage = {};

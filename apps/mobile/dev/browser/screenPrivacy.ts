@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from "../../adapters/screenPrivacy";
+
+export const browserScreenPrivacy: ScreenPrivacy = {};

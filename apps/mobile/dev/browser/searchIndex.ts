@@ -1,0 +1,3 @@
+import type { SearchIndex } from "../../adapters/searchIndex";
+
+export const browserSearchIndex: SearchIndex = { prepare: () => undefined };

@@ -1,0 +1,5 @@
+import type { Billing } from "../adapters/billing";
+
+export function createDevBilling(): Billing {
+  return {};
+}
