@@ -1,0 +1,3 @@
+export function createChatRoutes() {
+  return { handlers: {} };
+}

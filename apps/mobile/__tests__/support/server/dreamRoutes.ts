@@ -1,0 +1,3 @@
+export function createDreamRoutes() {
+  return { handlers: {} };
+}

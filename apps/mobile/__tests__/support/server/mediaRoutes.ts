@@ -1,0 +1,3 @@
+export function createMediaRoutes() {
+  return { handlers: {} };
+}
