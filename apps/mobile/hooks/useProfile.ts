@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 import { useAccount } from "../context/AccountContext";
 import type { Profile, ProfilePreferences } from "../domain/profile/profile";
+import { hasArchivedDatabaseSetting } from "../services/account/accountDatabase";
 import {
   createProfile,
   getProfile,
@@ -8,6 +9,7 @@ import {
 } from "../services/profile/profile";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 import { useOptionalAccountState } from "./useSession";
+import { useSetting } from "./useSetting";
 
 export function useProfile(): Profile {
   const account = useAccount();
@@ -20,6 +22,11 @@ export function useHasProfile(): boolean {
     (state) => state.profile,
   );
   return profile !== null;
+}
+
+export function useHasArchivedDatabase(): boolean {
+  const [hasArchivedDatabase] = useSetting(hasArchivedDatabaseSetting);
+  return hasArchivedDatabase;
 }
 
 export function useCreateProfile(): Mutation<ProfilePreferences> {

@@ -1,42 +1,42 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { Button } from "../../components/ui/Button";
-import { Chip, ChipGroup } from "../../components/ui/Chip";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { PageHeading } from "../../components/ui/PageHeading";
-import { ScrollScreen } from "../../components/ui/ScrollScreen";
-import { SelectableCard } from "../../components/ui/SelectableCard";
-import { TextField } from "../../components/ui/TextField";
-import { useCreateProfile } from "../../hooks/useProfile";
+import { OnboardingStep } from "../../components/onboarding/OnboardingStep";
+import { NameEditor } from "../../components/profile/NameEditor";
+import { Banner } from "../../components/ui/Banner";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { usePreferencesFormContext } from "../../hooks/usePreferencesForm";
+import { useHasArchivedDatabase } from "../../hooks/useProfile";
 
-export default function Route(): ReactNode {
-  const create = useCreateProfile();
-  const begin = (): void =>
-    create.mutate({ displayName: null, intentions: [], wakeHour: 7, sleepHour: 23 });
+export default function NameStepScreen(): ReactNode {
+  const router = useRouter();
+  const form = usePreferencesFormContext();
+  const hasArchivedDatabase = useHasArchivedDatabase();
+
+  async function handleContinue(): Promise<void> {
+    if (await form.trigger("displayName")) router.navigate("/intentions");
+  }
+
   return (
-    <ScrollScreen
-      header={<NavigationBar title="Name" />}
-      footer={<Button label="Begin" onPress={begin} />}
-    >
-      <PageHeading icon="mail" title="Check your email" description="We sent a code" />
-      <TextField
-        label="Title"
-        value="A red door"
-        multiline
-        error="At least 20 characters"
-        characterLimit={5000}
-      />
-      <TextField label="Title" value="" placeholder="Give it a name" />
-      <SelectableCard
-        role="checkbox"
-        title="Calm"
-        description="Settle"
-        isSelected
-        onPress={begin}
-      />
-      <ChipGroup>
-        <Chip label="Calm" icon="water" onPress={begin} />
-        <Chip label="Joy" isSelected onPress={begin} />
-      </ChipGroup>
-    </ScrollScreen>
+    <OnboardingStep stepNumber={1} onContinue={() => void handleContinue()}>
+      {hasArchivedDatabase && (
+        <Banner
+          icon="lock-closed-outline"
+          message="Writing from an earlier phone couldn't be unlocked here. It has been kept, not deleted. If you exported it, you can restore that file below."
+        />
+      )}
+      <NameEditor onSubmit={() => void handleContinue()} />
+      <Section title="Moving from another phone?">
+        <ListGroup>
+          <ListRow
+            icon="download-outline"
+            label="Restore from a file"
+            description="Bring back the writing you exported"
+            onPress={() => router.navigate("/restore")}
+          />
+        </ListGroup>
+      </Section>
+    </OnboardingStep>
   );
 }
