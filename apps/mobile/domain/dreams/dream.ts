@@ -21,7 +21,12 @@ export const dreamSchema = z.object({
 /** Unsaved editor content. Its `id` is the dream's id, or "new". */
 export const dreamDraftSchema = dreamSchema
   .omit({ createdAt: true })
-  .extend({ id: z.string(), title: z.string(), description: z.string() });
+  .extend({
+    id: z.string(),
+    title: z.string(),
+    description: z.string(),
+    tags: z.array(z.string()),
+  });
 
 export const interpretationSchema = z.object({
   id: z.uuid(),
@@ -40,3 +45,26 @@ export const interpretationSchema = z.object({
 export type DreamEntry = z.infer<typeof dreamSchema>;
 export type DreamDraft = z.infer<typeof dreamDraftSchema>;
 export type Interpretation = z.infer<typeof interpretationSchema>;
+
+/** The fields that the editor sets. */
+export type DreamContent = Omit<DreamEntry, "id" | "createdAt" | "updatedAt">;
+
+export interface DreamSummary extends Pick<
+  DreamEntry,
+  "id" | "title" | "dreamDate" | "wakeEmotion" | "recurring" | "createdAt"
+> {
+  excerpt: string;
+  isInterpreted: boolean;
+}
+
+export const NEW_DREAM_DRAFT_ID = "new";
+
+export const WAKE_EMOTION_LABELS: Record<WakeEmotion, string> = {
+  calm: "Calm",
+  joy: "Joy",
+  fear: "Fear",
+  sadness: "Sadness",
+  confusion: "Confusion",
+  anger: "Anger",
+  neutral: "Neutral",
+};
