@@ -34,6 +34,7 @@ CREATE TABLE `messages` (
 --> statement-breakpoint
 CREATE INDEX `messages_conversation_index` ON `messages` (`conversation_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `messages_created_at_index` ON `messages` (`created_at`,`mood`);--> statement-breakpoint
+CREATE INDEX `messages_in_flight_index` ON `messages` (`status`) WHERE status in ('sending', 'streaming');--> statement-breakpoint
 CREATE TABLE `dream_drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 19f00f14
+  // 9136304f

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type {
   Conversation,
@@ -23,6 +24,9 @@ export const conversations = sqliteTable(
   ],
 );
 
+/** SQLite uses a partial index only for a query that repeats its condition literally. */
+export const IS_MESSAGE_IN_FLIGHT = sql`status in ('sending', 'streaming')`;
+
 export const messages = sqliteTable(
   "messages",
   {
@@ -45,6 +49,7 @@ export const messages = sqliteTable(
       table.id,
     ),
     index("messages_created_at_index").on(table.createdAt, table.mood),
+    index("messages_in_flight_index").on(table.status).where(IS_MESSAGE_IN_FLIGHT),
   ],
 );
 

@@ -1,7 +1,13 @@
 import { Perspective } from "@stillmere/shared/schemas";
 import * as z from "zod";
+import { collapseWhitespace, truncateText } from "../text";
 import { timestampSchema } from "../timestamp";
 import { moodSchema } from "./mood";
+
+const TITLE_MAX_LENGTH = 40;
+
+/** The route parameter and draft id of a conversation that has no message yet. */
+export const NEW_CONVERSATION_ID = "new";
 
 export const conversationSchema = z.object({
   id: z.uuid(),
@@ -27,7 +33,7 @@ export const messageSchema = z.object({
 });
 
 export const messageDraftSchema = z.object({
-  /** The conversation's id, or "new" for a conversation that has no message yet. */
+  /** The conversation's id, or `NEW_CONVERSATION_ID`. */
   id: z.string(),
   text: z.string(),
   mood: moodSchema.nullable(),
@@ -37,3 +43,18 @@ export const messageDraftSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationMessage = z.infer<typeof messageSchema>;
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
+export type MessageContent = Pick<MessageDraft, "text" | "mood">;
+
+export interface ConversationPreview extends Conversation {
+  lastMessageText: string | null;
+}
+
+export function createConversationTitle(firstMessageText: string): string {
+  return truncateText(collapseWhitespace(firstMessageText), TITLE_MAX_LENGTH).trimEnd();
+}
+
+/** Messages are ordered by `createdAt`, so it increases even if the clock was set back. */
+export function getNextMessageTimestamp(now: Date, previousTimestamp?: string): string {
+  const earliestTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
+  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+}

@@ -1,0 +1,73 @@
+import { and, desc, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import type { Conversation, ConversationPreview } from "../domain/companion/conversation";
+import type { Database } from "./database";
+import { conversations, messages } from "./schema/conversations";
+
+const NEWEST_FIRST = [desc(conversations.updatedAt), desc(conversations.id)];
+
+export function findConversation(
+  db: Database,
+  conversationId: string,
+): Conversation | null {
+  return (
+    db.select().from(conversations).where(eq(conversations.id, conversationId)).get() ??
+    null
+  );
+}
+
+export function findLatestConversation(db: Database): Conversation | null {
+  return (
+    db
+      .select()
+      .from(conversations)
+      .orderBy(...NEWEST_FIRST)
+      .limit(1)
+      .get() ?? null
+  );
+}
+
+export function listConversationPreviews(
+  db: Database,
+  { after, limit }: { after: Conversation | null; limit: number },
+): ConversationPreview[] {
+  const { id, updatedAt } = conversations;
+  const lastMessage = db
+    .select({ text: messages.text })
+    .from(messages)
+    .where(and(eq(messages.conversationId, id), ne(messages.text, "")))
+    .orderBy(desc(messages.createdAt))
+    .limit(1);
+  return db
+    .select({
+      ...getTableColumns(conversations),
+      lastMessageText: sql<string | null>`${lastMessage}`,
+    })
+    .from(conversations)
+    .where(
+      after ? sql`(${updatedAt}, ${id}) < (${after.updatedAt}, ${after.id})` : undefined,
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit)
+    .all();
+}
+
+export function insertConversation(db: Database, conversation: Conversation): void {
+  db.insert(conversations).values(conversation).run();
+}
+
+export function updateConversation(
+  db: Database,
+  conversationId: string,
+  changes: Partial<Conversation> & Pick<Conversation, "updatedAt">,
+): void {
+  db.update(conversations).set(changes).where(eq(conversations.id, conversationId)).run();
+}
+
+/** Cascades to the conversation's messages and memory notes. */
+export function deleteConversation(db: Database, conversationId: string): void {
+  db.delete(conversations).where(eq(conversations.id, conversationId)).run();
+}
+
+export function deleteAllConversations(db: Database): void {
+  db.delete(conversations).run();
+}
