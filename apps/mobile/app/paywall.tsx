@@ -1,11 +1,16 @@
 import type { ReactNode } from "react";
-import { NavigationBar } from "../components/ui/NavigationBar";
-import { Screen } from "../components/ui/Screen";
+import { PaywallLayout } from "../components/paywall/PaywallLayout";
+import { PlanOffer } from "../components/paywall/PlanOffer";
+import { DarkScheme } from "../components/ui/DarkScheme";
+import { useSettleBlockedAction } from "../hooks/usePaywall";
 
-export default function Route(): ReactNode {
+export default function UnlimitedPlanScreen(): ReactNode {
+  useSettleBlockedAction();
   return (
-    <Screen>
-      <NavigationBar title="paywall" />
-    </Screen>
+    <DarkScheme>
+      <PaywallLayout>
+        <PlanOffer />
+      </PaywallLayout>
+    </DarkScheme>
   );
 }
