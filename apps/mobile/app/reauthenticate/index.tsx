@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { PasswordConfirmation } from "../../components/auth/PasswordConfirmation";
+import { useGoBack } from "../../hooks/useBackNavigation";
 
-export default function Route(): ReactNode {
+export default function ReauthenticationScreen(): ReactNode {
+  const goBack = useGoBack();
   return (
-    <Screen>
-      <NavigationBar title="reauthenticate/index" />
-    </Screen>
+    <PasswordConfirmation
+      title="Sign in again"
+      description="Enter your password to carry on. Your writing is just as you left it."
+      onConfirmed={goBack}
+      onCancel={goBack}
+    />
   );
 }

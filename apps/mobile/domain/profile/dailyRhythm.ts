@@ -1,4 +1,4 @@
-import type { Meditation, TimeOfDay } from "@stillmere/shared/api";
+import type { MeditationCategory, TimeOfDay } from "@stillmere/shared/api";
 import { type DeviceLocale, formatClockTime } from "../dateFormat";
 
 const HOURS_PER_DAY = 24;
@@ -13,7 +13,7 @@ export interface DailyRhythm {
   sleepHour: number;
 }
 
-export type SuggestedCategory = Exclude<Meditation["category"], "soundscape">;
+export type SuggestedCategory = Exclude<MeditationCategory, "soundscape">;
 
 /** Adds `hourCount` (-24 or more) to `hour`, wrapping at midnight. */
 export function shiftHour(hour: number, hourCount: number): number {
