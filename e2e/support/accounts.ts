@@ -60,6 +60,12 @@ export async function openSignedIn(page, login = MEMBER_LOGIN) {
   await page.goto("/");
 }
 
+export async function submitLogin(page, { email, password }, buttonName) {
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await page.getByLabel(/^(New password|Password)$/).fill(password);
+  await page.getByRole("button", { name: buttonName }).click();
+}
+
 export async function completeOnboarding(page) {
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("checkbox", { name: /^Calm/ }).click();

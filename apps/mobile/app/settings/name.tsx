@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { NameEditor } from "../../components/profile/NameEditor";
+import { PreferenceEditorScreen } from "../../components/profile/PreferenceEditorScreen";
 
-export default function Route(): ReactNode {
+export default function NameSettingsScreen(): ReactNode {
   return (
-    <Screen>
-      <NavigationBar title="settings/name" />
-    </Screen>
+    <PreferenceEditorScreen renderEditor={(save) => <NameEditor onSubmit={save} />} />
   );
 }

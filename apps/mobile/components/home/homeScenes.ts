@@ -14,26 +14,26 @@ export interface HomeScene {
 export const HOME_SCENES: Record<SuggestedCategory, HomeScene> = {
   morning: {
     artwork: "homeMorning",
-    skyColor: "#8C9CCB",
+    skyColor: "#97A3C6",
     contentStyle: "dark",
     scrimOpacity: 0,
   },
   focus: {
     artwork: "homeFocus",
-    skyColor: "#5AA0C8",
+    skyColor: "#64A5CB",
     contentStyle: "dark",
     scrimOpacity: 0,
   },
   unwind: {
     artwork: "homeUnwind",
-    skyColor: "#45296B",
+    skyColor: "#443467",
     contentStyle: "light",
-    scrimOpacity: 0.3,
+    scrimOpacity: 0.25,
   },
   sleep: {
     artwork: "homeSleep",
-    skyColor: "#0E1538",
+    skyColor: "#141E46",
     contentStyle: "light",
-    scrimOpacity: 0.2,
+    scrimOpacity: 0.15,
   },
 };
