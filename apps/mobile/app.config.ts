@@ -2,6 +2,31 @@ import type { ExpoConfig } from "expo/config";
 
 const NIGHT_COLOR = "#131233";
 
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+
+function getFirebasePlugins(): NonNullable<ExpoConfig["plugins"]> {
+  // The Firebase plugins throw without a configuration file. The library then installs its SDK
+  // with Swift Package Manager, which requires dynamic frameworks.
+  if (!GOOGLE_SERVICES_JSON && !GOOGLE_SERVICES_PLIST) {
+    return [["expo-build-properties", { ios: { useFrameworks: "dynamic" } }]];
+  }
+  return [
+    // With Swift Package Manager, the symbol upload reads the plist from a path that Expo does
+    // not write.
+    ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+    "@react-native-firebase/crashlytics",
+    [
+      "expo-build-properties",
+      {
+        ios: {
+          useFrameworks: "static",
+          forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+        },
+      },
+    ],
+  ];
+}
+
 const config: ExpoConfig = {
   name: "Stillmere",
   slug: "stillmere",
@@ -14,6 +39,7 @@ const config: ExpoConfig = {
   backgroundColor: NIGHT_COLOR,
   ios: {
     bundleIdentifier: "app.stillmere",
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
     infoPlist: {
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -23,9 +49,13 @@ const config: ExpoConfig = {
   },
   android: {
     package: "app.stillmere",
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/logo.png", backgroundColor: NIGHT_COLOR },
+    // expo-screen-capture's DETECT_SCREEN_CAPTURE shows no prompt and must stay: without it the
+    // module throws a SecurityException at launch on Android 14 and later.
     blockedPermissions: [
+      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -40,6 +70,7 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       { image: "./assets/logo.png", imageWidth: 200, backgroundColor: NIGHT_COLOR },
     ],
+    ...getFirebasePlugins(),
   ],
 };
 

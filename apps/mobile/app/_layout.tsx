@@ -5,7 +5,7 @@ import { PasscodeGate } from "../components/passcode/PasscodeGate";
 import { RootStack } from "../components/shell/RootStack";
 import { StartupGate } from "../components/shell/StartupGate";
 import { Toast } from "../components/shell/Toast";
-import { SupportSheet } from "../components/support/SupportSheet";
+import { SupportLayer } from "../components/support/SupportLayer";
 import { SHEET_HOST_NAME } from "../components/ui/Sheet";
 import { useOptionalAccount } from "../context/AccountContext";
 
@@ -18,11 +18,12 @@ export default function RootLayout(): ReactNode {
     <SafeAreaProvider>
       <StartupGate>
         <PortalProvider key={accountKey} shouldAddRootHost={false}>
-          <PasscodeGate>
-            <RootStack />
-            <PortalHost name={SHEET_HOST_NAME} />
-          </PasscodeGate>
-          <SupportSheet />
+          <SupportLayer>
+            <PasscodeGate>
+              <RootStack />
+              <PortalHost name={SHEET_HOST_NAME} />
+            </PasscodeGate>
+          </SupportLayer>
         </PortalProvider>
         <Toast />
       </StartupGate>

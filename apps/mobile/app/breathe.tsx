@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
-import { NavigationBar } from "../components/ui/NavigationBar";
-import { Screen } from "../components/ui/Screen";
+import { BreathingExercise } from "../components/support/BreathingExercise";
+import { useGoBack } from "../hooks/useBackNavigation";
 
-export default function Route(): ReactNode {
-  return (
-    <Screen>
-      <NavigationBar title="breathe" />
-    </Screen>
-  );
+export default function BreatheRoute(): ReactNode {
+  return <BreathingExercise onClose={useGoBack()} />;
 }

@@ -6,20 +6,38 @@ export interface ErrorReport {
 }
 
 const IDENTIFIER_PATTERN = /^\w{1,64}$/;
-const STACK_FRAME_PATTERN = /^\s+at .*:\d+:\d+\)?$/;
+// A Hermes or V8 frame that ends with a script's name, line and column.
+const STACK_FRAME_PATTERN = /^ {4}at .*\.(?:bundle|jsbundle|[jt]sx?)\b\S*:\d+:\d+\)?$/;
 
 export function createErrorReport(error: unknown): ErrorReport {
   if (!(error instanceof Error))
     return { type: typeof error, code: null, stackFrames: [] };
 
-  // The stack starts with the message, whose lines could otherwise pass for frames.
-  const messageLineCount = error.message.split("\n").length;
-  const stackLines = (error.stack ?? "").split("\n").slice(messageLineCount);
   return {
     type: parseIdentifier(error.name) ?? "Error",
-    code: "code" in error ? parseIdentifier(error.code) : null,
-    stackFrames: stackLines.filter((line) => STACK_FRAME_PATTERN.test(line)),
+    code: getErrorCode(error) ?? getErrorCode(error.cause),
+    stackFrames: getStackFrames(error),
   };
+}
+
+/** Returns an `Error` that holds only `report`, for APIs that accept nothing else. */
+export function createRedactedError({ type, code, stackFrames }: ErrorReport): Error {
+  const error = new Error(code === null ? type : `${type} (${code})`);
+  error.stack = [String(error), ...stackFrames].join("\n");
+  return error;
+}
+
+function getErrorCode(error: unknown): string | null {
+  return typeof error === "object" && error !== null && "code" in error
+    ? parseIdentifier(error.code)
+    : null;
+}
+
+function getStackFrames(error: Error): string[] {
+  // The stack starts with the name and message, whose lines could otherwise match as frames.
+  const headerLineCount = `${error.name}: ${error.message}`.split("\n").length;
+  const stackLines = (error.stack ?? "").split("\n").slice(headerLineCount);
+  return stackLines.filter((line) => STACK_FRAME_PATTERN.test(line));
 }
 
 function parseIdentifier(value: unknown): string | null {

@@ -1,11 +1,33 @@
 import type { ReactNode } from "react";
+import { PlanQueryFallback } from "../../components/support/PlanQueryFallback";
+import { PlanSection } from "../../components/support/PlanSection";
+import { Chip } from "../../components/ui/Chip";
 import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { PageHeading } from "../../components/ui/PageHeading";
+import { ScrollScreen } from "../../components/ui/ScrollScreen";
+import { planEntryKindSchema } from "../../domain/support/supportPlan";
+import { useOpenSupportSheet } from "../../hooks/useOverlays";
+import { useSupportPlan } from "../../hooks/useSupportPlan";
 
-export default function Route(): ReactNode {
+export default function SupportPlanRoute(): ReactNode {
+  const planQuery = useSupportPlan();
+  const openSupportSheet = useOpenSupportSheet();
+  if (!planQuery.isSuccess) return <PlanQueryFallback query={planQuery} />;
+
+  const helpButton = <Chip icon="call" label="Get help now" onPress={openSupportSheet} />;
   return (
-    <Screen>
-      <NavigationBar title="support-plan/index" />
-    </Screen>
+    <ScrollScreen header={<NavigationBar actions={helpButton} />}>
+      <PageHeading
+        title="My support plan"
+        description="Your own words, ready for a hard moment. They stay on this phone."
+      />
+      {planEntryKindSchema.options.map((kind) => (
+        <PlanSection
+          key={kind}
+          kind={kind}
+          entries={planQuery.data.filter((entry) => entry.kind === kind)}
+        />
+      ))}
+    </ScrollScreen>
   );
 }

@@ -1,3 +1,7 @@
 import type { ScreenPrivacy } from "../../adapters/screenPrivacy";
 
-export const browserScreenPrivacy: ScreenPrivacy = {};
+/** A browser has no app switcher. */
+export const browserScreenPrivacy: ScreenPrivacy = {
+  enableProtection: () => Promise.resolve(),
+  disableProtection: () => Promise.resolve(),
+};

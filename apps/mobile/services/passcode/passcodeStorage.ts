@@ -1,4 +1,7 @@
-import { type PasscodeRecord, passcodeRecordSchema } from "../../domain/passcode/passcode";
+import {
+  type PasscodeRecord,
+  passcodeRecordSchema,
+} from "../../domain/passcode/passcode";
 import type { AppRuntime } from "../runtime";
 
 function getStorageKey(userId: string): string {

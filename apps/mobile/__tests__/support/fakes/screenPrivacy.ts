@@ -1,3 +1,8 @@
 export function createFakeScreenPrivacy() {
-  return {};
+  let isProtected = false;
+  return {
+    isProtected: () => isProtected,
+    enableProtection: async () => void (isProtected = true),
+    disableProtection: async () => void (isProtected = false),
+  };
 }

@@ -1,0 +1,1 @@
+export { PasscodeSettings as default } from "../../components/passcode/PasscodeSettings";

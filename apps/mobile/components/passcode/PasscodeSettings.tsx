@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from "react";
+import { useDisablePasscode } from "../../hooks/usePasscode";
+import { PasscodeCreation } from "./PasscodeCreation";
+import { PasscodeOverview } from "./PasscodeOverview";
+import { PasscodeVerification } from "./PasscodeVerification";
+
+type Step = "overview" | "create" | "verifyToChange" | "verifyToDisable";
+
+export function PasscodeSettings(): ReactNode {
+  const disablePasscode = useDisablePasscode();
+  const [step, setStep] = useState<Step>("overview");
+  const showOverview = (): void => setStep("overview");
+  const showCreation = (): void => setStep("create");
+
+  switch (step) {
+    case "overview":
+      return (
+        <PasscodeOverview
+          onCreate={showCreation}
+          onChange={() => setStep("verifyToChange")}
+          onDisable={() => setStep("verifyToDisable")}
+        />
+      );
+    case "create":
+      return <PasscodeCreation onClose={showOverview} />;
+    case "verifyToChange":
+      return (
+        <PasscodeVerification
+          hint="Then choose a new one"
+          onVerified={showCreation}
+          onReset={showCreation}
+          onBack={showOverview}
+        />
+      );
+    case "verifyToDisable":
+      return (
+        <PasscodeVerification
+          hint="This turns it off"
+          onVerified={() =>
+            disablePasscode.mutate(undefined, { onSuccess: showOverview })
+          }
+          onReset={showOverview}
+          onBack={showOverview}
+        />
+      );
+  }
+}

@@ -1,0 +1,17 @@
+import { expect } from "@playwright/test";
+
+export const PASSCODE = "2580";
+
+export async function enterPasscode(page, passcode = PASSCODE) {
+  for (const digit of passcode) {
+    await page.getByRole("button", { name: digit, exact: true }).click();
+  }
+}
+
+export async function setPasscode(page) {
+  await page.goto("/settings/passcode");
+  await page.getByRole("button", { name: "Set a passcode" }).click();
+  await enterPasscode(page);
+  await enterPasscode(page);
+  await expect(page.getByText("Your passcode is on")).toBeVisible();
+}
