@@ -1,7 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Playback } from "../domain/meditate/playback";
 
-export type PlaybackState = object;
+export interface PlaybackState {
+  playback: Playback | null;
+}
 
 export function createPlaybackStore(): StoreApi<PlaybackState> {
-  return createStore<PlaybackState>(() => ({}));
+  return createStore<PlaybackState>(() => ({ playback: null }));
 }

@@ -1,11 +1,51 @@
-import type { ReactNode } from "react";
-import { NavigationBar } from "../../components/ui/NavigationBar";
+import type { MeditationCategory } from "@stillmere/shared/schemas";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { CategoryChips } from "../../components/meditate/CategoryChips";
+import { MeditationLibrary } from "../../components/meditate/MeditationLibrary";
+import { TabHeader } from "../../components/shell/TabHeader";
+import { IconButton } from "../../components/ui/IconButton";
 import { Screen } from "../../components/ui/Screen";
 
-export default function Route(): ReactNode {
+export default function MeditateRoute(): ReactNode {
+  const router = useRouter();
+  const [category, setCategory] = useState<MeditationCategory | null>(null);
+  const [showsOnlyFavorites, setShowsOnlyFavorites] = useState(false);
+
+  function handleClearFilters(): void {
+    setCategory(null);
+    setShowsOnlyFavorites(false);
+  }
+
   return (
     <Screen>
-      <NavigationBar title="(tabs)/meditate" />
+      <TabHeader
+        title="Meditate"
+        subtitle={
+          showsOnlyFavorites ? "Your favourites" : "Guided sessions and soundscapes"
+        }
+        actions={
+          <>
+            <IconButton
+              icon={showsOnlyFavorites ? "heart" : "heart-outline"}
+              label={showsOnlyFavorites ? "Show everything" : "Show favourites"}
+              variant={showsOnlyFavorites ? "primary" : "surface"}
+              onPress={() => setShowsOnlyFavorites(!showsOnlyFavorites)}
+            />
+            <IconButton
+              icon="leaf-outline"
+              label="Breathe"
+              onPress={() => router.push("/breathe")}
+            />
+          </>
+        }
+      />
+      <CategoryChips selectedCategory={category} onSelect={setCategory} />
+      <MeditationLibrary
+        category={category}
+        showsOnlyFavorites={showsOnlyFavorites}
+        onClearFilters={handleClearFilters}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { MissingMeditation } from "../../components/player/MissingMeditation";
+import { Player } from "../../components/player/Player";
+import { DarkScheme } from "../../components/ui/DarkScheme";
+import { useMeditation } from "../../hooks/useCatalogue";
 
-export default function Route(): ReactNode {
+export default function PlayerRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const meditation = useMeditation(id);
   return (
-    <Screen>
-      <NavigationBar title="player/[id]" />
-    </Screen>
+    <DarkScheme>
+      {meditation ? <Player meditation={meditation} /> : <MissingMeditation />}
+    </DarkScheme>
   );
 }

@@ -1,0 +1,67 @@
+import type { MeditationCategory } from "@stillmere/shared/schemas";
+import type { ReactNode } from "react";
+import { useCatalogue } from "../../hooks/useCatalogue";
+import { useFavoriteIds } from "../../hooks/useFavorites";
+import { TabScrollView } from "../shell/TabScrollView";
+import { EmptyState } from "../ui/EmptyState";
+import { CatalogueErrorState } from "./CatalogueErrorState";
+import { MeditationGrid, MeditationGridSkeleton } from "./MeditationGrid";
+
+const NO_FAVORITES = {
+  title: "No favourites here yet",
+  message: "Tap the heart on any session to keep it close.",
+};
+
+const NO_MEDITATIONS = {
+  title: "Nothing here yet",
+  message: "New sessions appear as soon as they're published.",
+};
+
+interface MeditationLibraryProps {
+  category: MeditationCategory | null;
+  showsOnlyFavorites: boolean;
+  onClearFilters: () => void;
+}
+
+export function MeditationLibrary({
+  category,
+  showsOnlyFavorites,
+  onClearFilters,
+}: MeditationLibraryProps): ReactNode {
+  const catalogue = useCatalogue();
+  const favoriteIds = useFavoriteIds();
+  const meditations = catalogue.meditations
+    .filter((meditation) => !category || meditation.category === category)
+    .filter(({ id }) => !showsOnlyFavorites || favoriteIds.includes(id))
+    .sort((first, second) => Number(first.premium) - Number(second.premium));
+
+  if (catalogue.status === "pending") return <MeditationGridSkeleton />;
+  if (meditations.length > 0) {
+    // The key returns the list to its top when a filter changes.
+    const filterKey = `${category}.${showsOnlyFavorites}`;
+    return (
+      <MeditationGrid
+        key={filterKey}
+        meditations={meditations}
+        favoriteIds={favoriteIds}
+      />
+    );
+  }
+  return (
+    <TabScrollView>
+      {catalogue.status === "error" ? (
+        <CatalogueErrorState />
+      ) : (
+        <EmptyState
+          artwork="lotus"
+          {...(showsOnlyFavorites ? NO_FAVORITES : NO_MEDITATIONS)}
+          action={{
+            label: "Show all sessions",
+            variant: "soft",
+            onPress: onClearFilters,
+          }}
+        />
+      )}
+    </TabScrollView>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Meditation } from "@stillmere/shared/schemas";
+import type { ReactNode } from "react";
+import { formatCount } from "../../domain/text";
+import { useRemoveDownloads } from "../../hooks/useDownloads";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+
+interface RemoveDownloadsSheetProps {
+  meditations: Meditation[];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RemoveDownloadsSheet({
+  meditations,
+  isOpen,
+  onClose,
+}: RemoveDownloadsSheetProps): ReactNode {
+  const removal = useRemoveDownloads();
+  const meditationIds = meditations.map(({ id }) => id);
+  const singleTitle = meditations.length === 1 ? meditations[0]?.title : undefined;
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={`Remove ${singleTitle ?? formatCount(meditations.length, "download")}?`}
+      message={`You'll need a connection to play ${singleTitle ? "it" : "them"} again. Your favourites and listening history stay.`}
+      confirmLabel="Remove"
+      isBusy={removal.isPending}
+      onConfirm={() => removal.mutate(meditationIds, { onSettled: onClose })}
+    />
+  );
+}
