@@ -1,11 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { DreamEditor } from "../../components/dreams/DreamEditor";
+import { MissingDream } from "../../components/dreams/MissingDream";
+import { useDreamEditorSession } from "../../hooks/useDreamEditor";
 
-export default function Route(): ReactNode {
-  return (
-    <Screen>
-      <NavigationBar title="dream/edit" />
-    </Screen>
-  );
+export default function DreamEditorScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const session = useDreamEditorSession(id);
+  return session ? <DreamEditor session={session} /> : <MissingDream />;
 }

@@ -19,14 +19,12 @@ export const dreamSchema = z.object({
 });
 
 /** Unsaved editor content. Its `id` is the dream's id, or "new". */
-export const dreamDraftSchema = dreamSchema
-  .omit({ createdAt: true })
-  .extend({
-    id: z.string(),
-    title: z.string(),
-    description: z.string(),
-    tags: z.array(z.string()),
-  });
+export const dreamDraftSchema = dreamSchema.omit({ createdAt: true }).extend({
+  id: z.string(),
+  title: z.string(),
+  description: z.string(),
+  tags: z.array(z.string()),
+});
 
 export const interpretationSchema = z.object({
   id: z.uuid(),

@@ -1,5 +1,5 @@
 import type { DreamEntry } from "../dreams/dream";
-import { collapseWhitespace } from "../text";
+import { collapseWhitespace, foldText } from "../text";
 
 export interface DreamSymbols extends Pick<DreamEntry, "id" | "wakeEmotion"> {
   /** The dream's tags, followed by the symbols of its interpretation. */
@@ -20,7 +20,6 @@ export interface SymbolGroup {
 }
 
 const LEADING_ARTICLE = /^(?:an?|the) /i;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /**
  * Returns a stem that a noun shares with its regular plural. The singular is shortened too,
@@ -38,13 +37,9 @@ function removeArticle(name: string): string {
   return collapseWhitespace(name).replace(LEADING_ARTICLE, "");
 }
 
-export function foldCaseAndAccents(text: string): string {
-  return text.toLowerCase().normalize("NFD").replace(COMBINING_ACCENTS, "");
-}
-
 /** Names that differ only in case, accents, a leading article or a regular plural share a key. */
 export function getSymbolKey(name: string): string {
-  return foldCaseAndAccents(removeArticle(name)).split(" ").map(stemNoun).join(" ");
+  return foldText(removeArticle(name)).split(" ").map(stemNoun).join(" ");
 }
 
 export function formatSymbolLabel(name: string): string {

@@ -1,0 +1,69 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { EMOTION_COLORS } from "../../constants/palettes";
+import { SPACING } from "../../constants/tokens";
+import { formatDreamDate } from "../../domain/dreams/calendarDate";
+import { type DreamSummary, WAKE_EMOTION_LABELS } from "../../domain/dreams/dream";
+import { collapseWhitespace } from "../../domain/text";
+import { useLocale } from "../../hooks/useDevice";
+import { AppText } from "../ui/AppText";
+import { Badge } from "../ui/Badge";
+import { PressableCard } from "../ui/Card";
+import { ChipGroup } from "../ui/Chip";
+import { IconTile } from "../ui/IconTile";
+import { EMOTION_ICONS } from "./emotionIcons";
+
+interface DreamCardProps {
+  dream: DreamSummary;
+  now: Date;
+}
+
+export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
+  const router = useRouter();
+  const { title, wakeEmotion, isInterpreted, recurring } = dream;
+  const date = formatDreamDate(dream.dreamDate, now, useLocale());
+  const emotion = WAKE_EMOTION_LABELS[wakeEmotion];
+  const labelParts = [
+    title,
+    date,
+    emotion,
+    isInterpreted && "Interpreted",
+    recurring && "Recurring",
+  ];
+
+  return (
+    <PressableCard
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={() => router.push(`/dream/${dream.id}`)}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <IconTile icon={EMOTION_ICONS[wakeEmotion]} tint={EMOTION_COLORS[wakeEmotion]} />
+        <View style={styles.headerText}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {date} · {emotion}
+          </AppText>
+        </View>
+      </View>
+      <AppText color="textMuted" numberOfLines={2}>
+        {collapseWhitespace(dream.excerpt)}
+      </AppText>
+      {(isInterpreted || recurring) && (
+        <ChipGroup>
+          {isInterpreted && <Badge label="Interpreted" icon="sparkles" />}
+          {recurring && <Badge label="Recurring" icon="repeat" tone="accent" />}
+        </ChipGroup>
+      )}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  headerText: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { DreamForm } from "../../hooks/useDreamEditor";
+import { ListGroup } from "../ui/ListGroup";
+import { DreamDateRow } from "./DreamDateRow";
+import { DreamTextField } from "./DreamTextField";
+import { RecurringRow } from "./RecurringRow";
+import { TagsField } from "./TagsField";
+import { WakeEmotionField } from "./WakeEmotionField";
+
+interface DreamFieldsProps {
+  control: DreamForm["control"];
+  maximumDate: string;
+  isNewDream: boolean;
+  hasDraft: boolean;
+}
+
+export function DreamFields({
+  control,
+  maximumDate,
+  isNewDream,
+  hasDraft,
+}: DreamFieldsProps): ReactNode {
+  return (
+    <>
+      <DreamTextField
+        control={control}
+        name="description"
+        label="What happened?"
+        placeholder="Anything you remember, in any order"
+        hint={hasDraft ? "Kept as a draft" : undefined}
+        autoFocus={isNewDream}
+        multiline
+        scrollEnabled={false}
+      />
+      <DreamTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Give it a name (optional)"
+        returnKeyType="done"
+      />
+      <WakeEmotionField control={control} />
+      <ListGroup>
+        <DreamDateRow control={control} maximumDate={maximumDate} />
+        <RecurringRow control={control} />
+      </ListGroup>
+      <TagsField control={control} />
+      <DreamTextField
+        control={control}
+        name="lifeContext"
+        label="What's going on in your life?"
+        placeholder="A change, a worry, something ahead"
+        hint="Optional. It helps link the dream to your waking life."
+        multiline
+        scrollEnabled={false}
+        style={styles.lifeContext}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lifeContext: { minHeight: 96 },
+});

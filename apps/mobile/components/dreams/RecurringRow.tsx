@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/tokens";
+import { useColors } from "../../context/PaletteContext";
+import type { DreamForm } from "../../hooks/useDreamEditor";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { PressableScale } from "../ui/PressableScale";
+
+const LABEL = "It keeps coming back";
+
+interface RecurringRowProps {
+  control: DreamForm["control"];
+}
+
+export function RecurringRow({ control }: RecurringRowProps): ReactNode {
+  const colors = useColors();
+  const { value: isChecked, onChange } = useController({
+    control,
+    name: "recurring",
+  }).field;
+  return (
+    <PressableScale
+      role="checkbox"
+      aria-label={LABEL}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <IconTile icon="repeat" size={34} />
+      <AppText variant="bodyMedium" style={styles.label}>
+        {LABEL}
+      </AppText>
+      <Icon
+        name={isChecked ? "checkmark-circle" : "ellipse-outline"}
+        color={isChecked ? colors.primary : colors.outline}
+        size={28}
+      />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  label: { flex: 1 },
+});

@@ -1,3 +1,0 @@
-import type { DatePicker } from "../../adapters/datePicker";
-
-export const browserDatePicker: DatePicker = {};

@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useAccount } from "../context/AccountContext";
+import { toCalendarDate } from "../domain/dreams/calendarDate";
+import type { DreamContent } from "../domain/dreams/dream";
+import {
+  createDreamFormSchema,
+  type DreamFormValues,
+  hasUnsavedContent,
+} from "../domain/dreams/dreamForm";
+import {
+  type DreamEditorSession,
+  getBaselineValues,
+  openEditorSession,
+} from "../services/dreams/editorSession";
+import { type Mutation, useAccountMutation } from "./useAccountMutation";
+import { useCurrentTime } from "./useCurrentTime";
+import { useLifecycleState } from "./useDevice";
+
+export function useDreamEditorSession(savedDreamId?: string): DreamEditorSession | null {
+  const account = useAccount();
+  const [session] = useState(() => openEditorSession(account, savedDreamId));
+  return session;
+}
+
+export type DreamForm = UseFormReturn<DreamFormValues, unknown, DreamContent>;
+
+interface DreamEditorState {
+  form: DreamForm;
+  maximumDate: string;
+  hasDraft: boolean;
+  discardDraft: () => void;
+  save: Mutation<DreamContent>;
+}
+
+/** The editor's form. Every change is written to the session's draft. */
+export function useDreamEditor(session: DreamEditorSession): DreamEditorState {
+  const { draftWriter, initialValues, savedDream } = session;
+  const lifecycleState = useLifecycleState();
+  const today = toCalendarDate(useCurrentTime());
+  // A date chosen in a time zone further east can be later than today, and stays valid.
+  const maximumDate = initialValues.dreamDate > today ? initialValues.dreamDate : today;
+  const [hasDraft, setHasDraft] = useState(hasUnsavedContent(initialValues, savedDream));
+  const form: DreamForm = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createDreamFormSchema(maximumDate)),
+  });
+  const save = useAccountMutation((_account, content: DreamContent) =>
+    session.save(content),
+  );
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          draftWriter.schedule(values);
+          setHasDraft(hasUnsavedContent(values, savedDream));
+        },
+      }),
+    [subscribe, draftWriter, savedDream],
+  );
+  // Flushes on unmount and on each lifecycle change, because timers stop in the background.
+  useEffect(() => draftWriter.flush, [draftWriter, lifecycleState]);
+
+  function discardDraft(): void {
+    form.reset(getBaselineValues(savedDream));
+    draftWriter.flush();
+  }
+
+  return { form, maximumDate, hasDraft, discardDraft, save };
+}

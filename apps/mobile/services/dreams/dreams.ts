@@ -1,0 +1,78 @@
+import type { Database } from "../../db/database";
+import { deleteDreamDraft } from "../../db/dreamDrafts";
+import { deleteDream, findDream, upsertDream } from "../../db/dreams";
+import { findInterpretation } from "../../db/interpretations";
+import {
+  type DreamContent,
+  type DreamEntry,
+  dreamSchema,
+  type Interpretation,
+} from "../../domain/dreams/dream";
+import { hasCrisisLanguage } from "../../domain/dreams/dreamCrisis";
+import { getCurrentTimestamp } from "../../domain/timestamp";
+import { openSupportSheet } from "../overlays";
+import { invalidateTables } from "../queryClient";
+import type { Account } from "../runtime";
+
+export interface DreamDetails {
+  dream: DreamEntry;
+  interpretation: Interpretation | null;
+  /** The description was edited after `interpretation` was requested. */
+  isOutdated: boolean;
+  isInterpreting: boolean;
+  hasFailedRequest: boolean;
+}
+
+export function loadDreamDetails(db: Database, dreamId: string): DreamDetails | null {
+  const dream = findDream(db, dreamId);
+  if (!dream) return null;
+  const interpretation = findInterpretation(db, dreamId, "done");
+  return {
+    dream,
+    interpretation,
+    isOutdated:
+      interpretation !== null && interpretation.sourceDescription !== dream.description,
+    isInterpreting: findInterpretation(db, dreamId, "pending") !== null,
+    hasFailedRequest: findInterpretation(db, dreamId, "failed") !== null,
+  };
+}
+
+interface DreamSubmission {
+  dreamId: string;
+  draftId: string;
+  content: DreamContent;
+}
+
+/** Stores the dream in place of its draft. Crisis language opens Support even if the write fails. */
+export function saveDream(
+  account: Account,
+  { dreamId, draftId, content }: DreamSubmission,
+): void {
+  if (hasCrisisLanguage(content)) openSupportSheet(account.runtime);
+
+  const now = getCurrentTimestamp();
+  const dream = dreamSchema.parse({
+    ...content,
+    id: dreamId,
+    createdAt: now,
+    updatedAt: now,
+  });
+  account.db.transaction((transaction) => {
+    upsertDream(transaction, dream);
+    deleteDreamDraft(transaction, draftId);
+  });
+  invalidateTables(account, ["dreams", "dreamDrafts"]);
+}
+
+export function removeDream(account: Account, dreamId: string): void {
+  account.db.transaction((transaction) => {
+    deleteDream(transaction, dreamId);
+    deleteDreamDraft(transaction, dreamId);
+  });
+  invalidateTables(account, [
+    "dreams",
+    "dreamDrafts",
+    "interpretations",
+    "conversations",
+  ]);
+}

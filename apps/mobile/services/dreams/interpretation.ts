@@ -1,0 +1,119 @@
+import type { InterpretDreamRequest } from "@stillmere/shared/api";
+import { findDream } from "../../db/dreams";
+import {
+  completeInterpretation,
+  deleteInterpretation,
+  failPendingInterpretations,
+  findInterpretation,
+  insertInterpretation,
+} from "../../db/interpretations";
+import { listMemoryNoteTexts } from "../../db/memoryNotes";
+import type { DreamEntry, Interpretation } from "../../domain/dreams/dream";
+import { hasCrisisLanguage } from "../../domain/dreams/dreamCrisis";
+import { summarizePatterns } from "../../domain/patterns/patterns";
+import { summarizeIntentions } from "../../domain/profile/profile";
+import { describeError, RequestError } from "../../domain/requestError";
+import { getCurrentTimestamp } from "../../domain/timestamp";
+import { type QuotaReservation, reserveQuota } from "../billing/quota";
+import { isDeviceOnline } from "../deviceEvents";
+import { reportError, runInBackground } from "../errorReporting";
+import { openSupportSheet, showToast } from "../overlays";
+import { loadPatterns } from "../patterns/patterns";
+import { getProfile } from "../profile/profile";
+import { invalidateTables } from "../queryClient";
+import type { Account } from "../runtime";
+
+export type InterpretationStart = "pending" | "flagged" | "limit_reached";
+
+/** Requests an interpretation of a saved dream. The request does not depend on any screen. */
+export function startInterpretation(
+  account: Account,
+  dreamId: string,
+): InterpretationStart {
+  const dream = findDream(account.db, dreamId);
+  if (!dream)
+    throw new Error("startInterpretation requires the dreamId of a saved dream");
+
+  if (hasCrisisLanguage(dream)) {
+    openSupportSheet(account.runtime);
+    return "flagged";
+  }
+  if (findInterpretation(account.db, dreamId, "pending")) return "pending";
+  if (!isDeviceOnline(account.runtime)) throw new RequestError("offline");
+  const reservation = reserveQuota(account, "interpretation");
+  if (!reservation) return "limit_reached";
+
+  runInBackground(
+    account.runtime,
+    requestInterpretation(account, dream, reservation)
+      .catch((error: unknown) => recordFailure(account, dreamId, error))
+      .finally(reservation.release),
+  );
+  return "pending";
+}
+
+async function requestInterpretation(
+  account: Account,
+  dream: DreamEntry,
+  reservation: QuotaReservation,
+): Promise<void> {
+  const interpretation = createPendingInterpretation(account, dream);
+  insertInterpretation(account.db, interpretation);
+  invalidateTables(account, ["interpretations"]);
+
+  const response = await account.api.interpretDream(buildRequest(account, dream));
+  if ("flagged" in response) {
+    openSupportSheet(account.runtime);
+    deleteInterpretation(account.db, interpretation.id);
+  } else {
+    completeInterpretation(account.db, interpretation, response, getCurrentTimestamp());
+    reservation.commit();
+    account.runtime.dependencies.accessibility.announce(
+      "Your dream reflection is ready.",
+    );
+  }
+  invalidateTables(account, ["interpretations"]);
+}
+
+function recordFailure(account: Account, dreamId: string, error: unknown): void {
+  // The database is closed. `recoverInterruptedInterpretations` fails the row at the next sign-in.
+  if (account.signal.aborted) return;
+  reportError(account.runtime, error);
+  showToast(account.runtime, `Your dream wasn't interpreted. ${describeError(error)}`);
+  failPendingInterpretations(account.db, getCurrentTimestamp(), dreamId);
+  invalidateTables(account, ["interpretations"]);
+}
+
+function createPendingInterpretation(
+  account: Account,
+  dream: DreamEntry,
+): Interpretation {
+  const now = getCurrentTimestamp();
+  return {
+    id: account.runtime.dependencies.cryptography.createUuid(),
+    dreamId: dream.id,
+    symbols: [],
+    themes: [],
+    wakingLinks: "",
+    questions: [],
+    sourceDescription: dream.description,
+    status: "pending",
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+function buildRequest(account: Account, dream: DreamEntry): InterpretDreamRequest {
+  const { title, description, wakeEmotion, recurring, tags } = dream;
+  return {
+    title,
+    description,
+    wakeEmotion,
+    recurring,
+    tags,
+    lifeContext: dream.lifeContext || null,
+    intentionsSummary: summarizeIntentions(getProfile(account).intentions),
+    patternSummary: summarizePatterns(loadPatterns(account.db, "month", new Date())),
+    memoryNotes: listMemoryNoteTexts(account.db),
+  };
+}
