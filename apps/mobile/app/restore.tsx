@@ -1,11 +1,40 @@
 import type { ReactNode } from "react";
+import { RestoreControls } from "../components/backup/RestoreControls";
+import { RestoreGuide } from "../components/backup/RestoreGuide";
+import { RestoreSummary } from "../components/backup/RestoreSummary";
+import { Button } from "../components/ui/Button";
 import { NavigationBar } from "../components/ui/NavigationBar";
-import { Screen } from "../components/ui/Screen";
+import { PageHeading } from "../components/ui/PageHeading";
+import { ScrollScreen } from "../components/ui/ScrollScreen";
+import { useGoBack } from "../hooks/useBackNavigation";
+import { useRestoreBackup } from "../hooks/useBackup";
 
-export default function Route(): ReactNode {
+export default function RestoreScreen(): ReactNode {
+  const goBack = useGoBack();
+  const { restore, progress } = useRestoreBackup();
+
+  if (restore.data) {
+    return (
+      <ScrollScreen
+        key="summary"
+        header={<NavigationBar />}
+        footer={<Button label="Done" onPress={goBack} />}
+      >
+        <RestoreSummary result={restore.data} />
+      </ScrollScreen>
+    );
+  }
   return (
-    <Screen>
-      <NavigationBar title="restore" />
-    </Screen>
+    <ScrollScreen
+      header={<NavigationBar />}
+      footer={<RestoreControls restore={restore} progress={progress} />}
+    >
+      <PageHeading
+        icon="download"
+        title="Restore from a file"
+        description="Bring back your conversations, dreams and notes from a Stillmere export."
+      />
+      <RestoreGuide />
+    </ScrollScreen>
   );
 }

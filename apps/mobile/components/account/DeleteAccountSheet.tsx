@@ -1,0 +1,81 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { describeError, hasErrorCode } from "../../domain/requestError";
+import { useExportBackup } from "../../hooks/useBackup";
+import { useIsOnline } from "../../hooks/useDevice";
+import { useOpenStoreSubscriptions } from "../../hooks/useEntitlement";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { IconTile } from "../ui/IconTile";
+import { InlineError } from "../ui/InlineError";
+import { Sheet, type SheetProps } from "../ui/Sheet";
+
+const OFFLINE_MESSAGE = "Offline. Connect to delete your account from our server.";
+
+function describeFailure(error: Error): string {
+  return hasErrorCode(error, "offline", "timeout", "internal_error")
+    ? "The server didn't confirm, so your writing is still here. Try again. If the account was deleted, Stillmere will finish when it next opens."
+    : describeError(error);
+}
+
+interface DeleteAccountSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
+  isDeleting: boolean;
+  error: Error | null;
+  onConfirm: () => void;
+}
+
+export function DeleteAccountSheet({
+  isOpen,
+  onClose,
+  isDeleting,
+  error,
+  onConfirm,
+}: DeleteAccountSheetProps): ReactNode {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const exportBackup = useExportBackup();
+  const openStoreSubscriptions = useOpenStoreSubscriptions();
+  const errorMessage = isOnline ? error && describeFailure(error) : OFFLINE_MESSAGE;
+
+  function handleSignInAgain(): void {
+    onClose();
+    router.push("/reauthenticate");
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      illustration={<IconTile icon="person-remove" tone="danger" />}
+      title="Delete your account?"
+      message="Your account, conversations, dreams, notes and downloads will be gone for good."
+    >
+      <Banner
+        icon="card"
+        message="Store billing continues until you cancel it."
+        action={{ label: "Manage", onPress: openStoreSubscriptions.mutate }}
+      />
+      {errorMessage && <InlineError message={errorMessage} />}
+      <Button
+        label="Export my data first"
+        icon="share"
+        variant="soft"
+        isBusy={exportBackup.isPending}
+        isDisabled={isDeleting}
+        onPress={exportBackup.mutate}
+      />
+      {hasErrorCode(error, "token_expired", "token_invalid") ? (
+        <Button label="Sign in again" onPress={handleSignInAgain} />
+      ) : (
+        <Button
+          label="Delete account"
+          variant="danger"
+          isBusy={isDeleting}
+          isDisabled={!isOnline || exportBackup.isPending}
+          onPress={onConfirm}
+        />
+      )}
+      <Button label="Cancel" variant="plain" isDisabled={isDeleting} onPress={onClose} />
+    </Sheet>
+  );
+}
