@@ -46,7 +46,7 @@ test("authentication", async ({ page }) => {
 });
 
 test.describe("with a 12-hour clock", () => {
-  test.use({ locale: "en-US" });
+  test.use({ locale: "en-US-u-hc-h12" });
 
   test("onboarding", async ({ page }) => {
     await openSignedIn(page);
@@ -63,6 +63,21 @@ test.describe("with a 12-hour clock", () => {
     await pressButton(page, "Begin");
     await captureScreen(page, "accounts-onboarding-consent-missing");
   });
+});
+
+test("archived database", async ({ page }) => {
+  await openSignedIn(page);
+  await page.getByLabel("Name (optional)").waitFor();
+  await page.evaluate(() => {
+    const { userId } = JSON.parse(localStorage.getItem("credentials"));
+    localStorage.setItem(
+      `settings.${userId}`,
+      JSON.stringify({ hasArchivedDatabase: true }),
+    );
+  });
+  await page.reload();
+  await page.getByLabel("Name (optional)").fill(`${LONG_NAME} the Third`);
+  await captureScreen(page, "accounts-onboarding-archived");
 });
 
 test("home", async ({ page }) => {

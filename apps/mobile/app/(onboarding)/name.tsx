@@ -30,7 +30,7 @@ export default function NameStepScreen(): ReactNode {
       <Section title="Moving from another phone?">
         <ListGroup>
           <ListRow
-            icon="download-outline"
+            icon="download"
             label="Restore from a file"
             description="Bring back the writing you exported"
             onPress={() => router.navigate("/restore")}

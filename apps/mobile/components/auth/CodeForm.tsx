@@ -22,9 +22,9 @@ import { ResendControl } from "./ResendControl";
 
 const MISSING_CODE_HINTS = {
   signUp:
-    "No code? Look in your spam folder. If this address already has an account, the email says so instead: go back and sign in.",
+    "No code? Look in your spam folder. If this address already has an account, the email will say so, and you can go back and sign in instead.",
   passwordReset:
-    "No code? Look in your spam folder. If no account uses this address, the email says so instead.",
+    "No code? Look in your spam folder. If no account uses this address, the email will say so.",
 };
 
 interface CodeFormProps {
@@ -47,7 +47,7 @@ export function CodeForm({
   useBackButtonHandler(onBack);
 
   function handleCodeChange(newCode: string): void {
-    if (isPending) return;
+    if (isPending || newCode === code) return;
     setCode(newCode);
     if (isCodeComplete(newCode)) handleSubmit(newCode);
     else reset();
@@ -59,8 +59,9 @@ export function CodeForm({
 
   function handleDelivery(newDelivery: CodeDelivery): void {
     setDelivery(newDelivery);
-    if (newDelivery.status === "sent")
-      showToast("We sent a new code. Only the newest one works.");
+    if (newDelivery.status === "deferred") return;
+    handleCodeChange("");
+    showToast("We sent a new code. Only the newest one works.");
   }
 
   return (

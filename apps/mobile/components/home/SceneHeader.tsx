@@ -13,7 +13,7 @@ import type { HomeScene } from "./homeScenes";
 /** Relative to the text, so that text of any size stays on the top quarter, which is all sky. */
 const ARTWORK_HEIGHT = "400%";
 /** The part of the window's height that shows the artwork between the text and the cards. */
-const LANDSCAPE_HEIGHT_FRACTION = 0.25;
+const LANDSCAPE_HEIGHT_FRACTION = 0.265;
 
 interface SceneHeaderProps {
   scene: HomeScene;
@@ -38,7 +38,7 @@ export function SceneHeader({ scene, title, subtitle }: SceneHeaderProps): React
       />
       <LinearGradient
         colors={[ARTWORK_COLORS.night, `${ARTWORK_COLORS.night}00`]}
-        locations={[0.5, 1]}
+        locations={[0.8, 1]}
         style={[styles.scrim, { opacity: scene.scrimOpacity }]}
       />
       <View style={[styles.text, { paddingTop }]}>
@@ -54,6 +54,6 @@ export function SceneHeader({ scene, title, subtitle }: SceneHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: "200%" },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: "125%" },
   text: { paddingHorizontal: SCREEN_PADDING },
 });

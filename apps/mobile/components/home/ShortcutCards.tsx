@@ -17,7 +17,7 @@ export function ShortcutCards(): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={{ flexGrow: 2, flexBasis: 144 * fontScale }}>
+      <View style={{ flexGrow: 20, flexBasis: 144 * fontScale }}>
         <ConversationShortcut />
       </View>
       <View style={{ flexGrow: 1, flexBasis: 124 * fontScale }}>

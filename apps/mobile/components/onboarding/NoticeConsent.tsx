@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
-import { Section } from "../ui/Section";
 import { SelectableCard } from "../ui/SelectableCard";
 
 interface NoticeConsentProps {
@@ -13,7 +12,7 @@ interface NoticeConsentProps {
 
 export function NoticeConsent({ isAccepted, onChange }: NoticeConsentProps): ReactNode {
   return (
-    <Section title="Before you begin">
+    <View style={styles.consent}>
       <Card style={styles.notice}>
         <AppText style={styles.paragraph}>
           Your companion is an AI. It is not a therapist and cannot help in an emergency.
@@ -29,11 +28,12 @@ export function NoticeConsent({ isAccepted, onChange }: NoticeConsentProps): Rea
         isSelected={isAccepted}
         onPress={() => onChange(!isAccepted)}
       />
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.sm, marginBottom: SPACING.xs },
+  consent: { gap: SPACING.md },
+  notice: { gap: SPACING.sm },
   paragraph: { fontSize: 15, lineHeight: 21 },
 });

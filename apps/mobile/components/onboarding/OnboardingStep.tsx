@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
 import { Button } from "../ui/Button";
-import { InlineError } from "../ui/InlineError";
 import { NavigationBar } from "../ui/NavigationBar";
 import { ScrollScreen } from "../ui/ScrollScreen";
 import { SignedInBar } from "./SignedInBar";
@@ -13,15 +12,12 @@ const STEP_COUNT = 3;
 interface OnboardingStepProps {
   stepNumber: 1 | 2 | 3;
   onContinue: () => void;
-  /** Shown above the button, where it is visible at any scroll position. */
-  error?: string;
   children: ReactNode;
 }
 
 export function OnboardingStep({
   stepNumber,
   onContinue,
-  error,
   children,
 }: OnboardingStepProps): ReactNode {
   return (
@@ -33,14 +29,11 @@ export function OnboardingStep({
         </>
       }
       footer={
-        <>
-          {error !== undefined && <InlineError message={error} />}
-          {stepNumber === STEP_COUNT ? (
-            <Button label="Begin" onPress={onContinue} />
-          ) : (
-            <Button label="Continue" trailingIcon="arrow-forward" onPress={onContinue} />
-          )}
-        </>
+        stepNumber === STEP_COUNT ? (
+          <Button label="Begin" onPress={onContinue} />
+        ) : (
+          <Button label="Continue" trailingIcon="arrow-forward" onPress={onContinue} />
+        )
       }
     >
       {children}

@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { usePreferencesFormContext } from "../../hooks/usePreferencesForm";
 import { PageHeading } from "../ui/PageHeading";
 import { TextField } from "../ui/TextField";
+import { GreetingPreview } from "./GreetingPreview";
 
 interface NameEditorProps {
   onSubmit: () => void;
@@ -29,6 +30,7 @@ export function NameEditor({ onSubmit }: NameEditorProps): ReactNode {
         onChangeText={field.onChange}
         onSubmitEditing={() => onSubmit()}
       />
+      <GreetingPreview displayName={field.value.trim()} />
     </>
   );
 }

@@ -14,7 +14,11 @@ export function PalettePreview({ artwork }: PalettePreviewProps): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.preview}>
-      <Image source={ARTWORK[artwork]} style={styles.artwork} />
+      <Image
+        source={ARTWORK[artwork]}
+        contentPosition={{ top: "25%" }}
+        style={styles.artwork}
+      />
       <View style={[styles.bubble, styles.replyBubble]}>
         <View style={styles.line} />
         <View style={[styles.line, styles.shortLine]} />

@@ -1,12 +1,11 @@
-import { usePreventRemove } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { useDependencies } from "../../context/RuntimeContext";
-import { useGoBack } from "../../hooks/useBackNavigation";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { usePreferencesForm } from "../../hooks/usePreferencesForm";
 import { useProfile, useUpdatePreferences } from "../../hooks/useProfile";
 import { Button } from "../ui/Button";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+import { DiscardChangesSheet } from "../ui/DiscardChangesSheet";
 import { NavigationBar } from "../ui/NavigationBar";
 import { ScrollScreen } from "../ui/ScrollScreen";
 
@@ -17,28 +16,15 @@ interface PreferenceEditorScreenProps {
 export function PreferenceEditorScreen({
   renderEditor,
 }: PreferenceEditorScreenProps): ReactNode {
-  const goBack = useGoBack();
   const { haptics } = useDependencies();
   const form = usePreferencesForm(useProfile());
+  const guard = useDiscardGuard(form.formState.isDirty);
   const updatePreferences = useUpdatePreferences();
-  const [phase, setPhase] = useState<"editing" | "confirmingDiscard" | "closing">(
-    "editing",
-  );
-  const allowRemoval = usePreventRemove(
-    form.formState.isDirty && phase !== "closing",
-    () => setPhase("confirmingDiscard"),
-  );
-
-  function closeScreen(): void {
-    setPhase("closing");
-    allowRemoval();
-    goBack();
-  }
 
   function handleSave(): void {
     void form.handleSubmit((preferences) => {
       haptics.playImpact();
-      updatePreferences.mutate(preferences, { onSuccess: closeScreen });
+      updatePreferences.mutate(preferences, { onSuccess: guard.closeScreen });
     })();
   }
 
@@ -46,18 +32,15 @@ export function PreferenceEditorScreen({
     <ScrollScreen
       header={<NavigationBar />}
       footer={
-        <Button label="Save" isDisabled={phase === "closing"} onPress={handleSave} />
+        <Button
+          label="Save"
+          isDisabled={guard.phase === "closing"}
+          onPress={handleSave}
+        />
       }
     >
       <FormProvider {...form}>{renderEditor(handleSave)}</FormProvider>
-      <ConfirmationSheet
-        isOpen={phase === "confirmingDiscard"}
-        onClose={() => setPhase("editing")}
-        title="Discard your changes?"
-        message="What you changed here hasn't been saved."
-        confirmLabel="Discard"
-        onConfirm={closeScreen}
-      />
+      <DiscardChangesSheet guard={guard} />
     </ScrollScreen>
   );
 }

@@ -20,7 +20,7 @@ export function PrivacySection(): ReactNode {
         <DownloadsRow />
         <ExportRow />
         <ListRow
-          icon="download-outline"
+          icon="download"
           label="Restore from a file"
           onPress={() => router.navigate("/restore")}
         />

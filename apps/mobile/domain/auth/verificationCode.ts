@@ -23,7 +23,8 @@ export function parseCodeInput(text: string, currentCode: string): string {
   const match =
     CONTIGUOUS_CODE_PATTERN.exec(insertedText) ??
     SEPARATED_CODE_PATTERN.exec(insertedText);
-  const codeText = match?.[0] ?? (isCodeComplete(currentCode) ? insertedText : text);
+  const isRestart = isCodeComplete(currentCode) && /\d/.test(insertedText);
+  const codeText = match?.[0] ?? (isRestart ? insertedText : text);
   return codeText.replace(/\D/g, "").slice(0, CODE_LENGTH);
 }
 

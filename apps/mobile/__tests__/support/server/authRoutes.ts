@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createEmptyResponse, createErrorResponse } from "./responses";
 
 export const VERIFICATION_CODE = "482917";
+const RESEND_INTERVAL_MS = 60_000;
 
 export function createAuthRoutes() {
   const usersByEmail = new Map();
@@ -19,10 +20,38 @@ export function createAuthRoutes() {
     return { accessToken, userId, email };
   }
 
-  function confirmCode({ body }) {
-    if (body.code !== VERIFICATION_CODE) return createErrorResponse(400, "code_invalid");
-    return Response.json(createSession(addUser(body)));
+  /** Returns the handlers that request and confirm a code. A sign-up's code is bound to its password. */
+  function createCodeHandlers({ requiresUser }) {
+    const requestsByEmail = new Map();
+    return {
+      requestCode({ body: { email, password } }) {
+        const delayMs = (requestsByEmail.get(email)?.resendAtMs ?? 0) - Date.now();
+        if (delayMs > 0) {
+          return createErrorResponse(429, "rate_limited", {
+            "Retry-After": String(Math.ceil(delayMs / 1000)),
+          });
+        }
+        requestsByEmail.set(email, {
+          password,
+          resendAtMs: Date.now() + RESEND_INTERVAL_MS,
+        });
+        return createEmptyResponse(202);
+      },
+      confirmCode({ body }) {
+        const request = requestsByEmail.get(body.email);
+        const isValid =
+          request &&
+          body.code === VERIFICATION_CODE &&
+          usersByEmail.has(body.email) === requiresUser &&
+          (requiresUser || request.password === body.password);
+        if (!isValid) return createErrorResponse(400, "code_invalid");
+        return Response.json(createSession(addUser(body)));
+      },
+    };
   }
+
+  const signUp = createCodeHandlers({ requiresUser: false });
+  const passwordReset = createCodeHandlers({ requiresUser: true });
 
   return {
     addUser,
@@ -37,10 +66,10 @@ export function createAuthRoutes() {
         : createErrorResponse(401, "account_deleted");
     },
     publicHandlers: {
-      "POST /auth/signup": () => createEmptyResponse(202),
-      "POST /auth/verify": confirmCode,
-      "POST /auth/password-reset": () => createEmptyResponse(202),
-      "POST /auth/password-reset/confirm": confirmCode,
+      "POST /auth/signup": signUp.requestCode,
+      "POST /auth/verify": signUp.confirmCode,
+      "POST /auth/password-reset": passwordReset.requestCode,
+      "POST /auth/password-reset/confirm": passwordReset.confirmCode,
       "POST /auth/signin": ({ body }) => {
         const user = usersByEmail.get(body.email);
         if (user?.password !== body.password)

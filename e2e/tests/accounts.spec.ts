@@ -1,0 +1,46 @@
+import {
+  completeOnboarding,
+  createLogin,
+  readMailedCode,
+  registerAccount,
+  submitLogin,
+} from "../support/accounts";
+import { expect, test } from "../support/fixtures";
+
+test("acceptance 1: sign-up and onboarding lead to the hour's suggestion and empty lists", async ({
+  page,
+}) => {
+  const login = createLogin();
+  await page.clock.setSystemTime(new Date("2027-01-08T18:30:00Z"));
+  await page.goto("/");
+
+  await page.getByRole("button", { name: "Create an account" }).click();
+  await submitLogin(page, login, "Create account");
+  await page
+    .getByLabel("6-digit code")
+    .pressSequentially(await readMailedCode(login.email));
+  await completeOnboarding(page);
+
+  await expect(page.getByText("For your evening")).toBeVisible();
+  await page.getByRole("tab", { name: "Companion" }).click();
+  await expect(page.getByText("Start your first reflection.")).toBeVisible();
+  await page.getByRole("tab", { name: "Dreams" }).click();
+  await expect(page.getByText("Your dream journal is empty.")).toBeVisible();
+});
+
+test("the new password signs in after a password reset", async ({ page }) => {
+  const login = { ...(await registerAccount()), password: "a new long password" };
+  await page.goto("/sign-in");
+  await page.getByRole("button", { name: "Forgotten your password?" }).click();
+  await submitLogin(page, login, "Send code");
+  await page.getByLabel("6-digit code").fill(await readMailedCode(login.email, 2));
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await submitLogin(page, login, "Sign in");
+
+  await expect(
+    page.getByRole("heading", { name: "What should we call you?" }),
+  ).toBeVisible();
+});
