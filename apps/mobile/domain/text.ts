@@ -21,6 +21,18 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, " ");
 }
 
+export function removeMarkdownEmphasis(text: string): string {
+  return text.replace(/(\*{1,2})([^*\s][^*]*)\1/g, "$2");
+}
+
+/** Removes case and accents, for comparisons. */
+export function foldText(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
 /** Formats a count with an English noun that has a regular plural: "1 dream", "2 dreams". */
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString()} ${noun}${count === 1 ? "" : "s"}`;

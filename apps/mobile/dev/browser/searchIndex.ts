@@ -1,3 +1,19 @@
+import { inArray, sql } from "drizzle-orm";
 import type { SearchIndex } from "../../adapters/searchIndex";
+import { findPhraseRanges } from "../../domain/search/searchQuery";
 
-export const browserSearchIndex: SearchIndex = { prepare: () => undefined };
+/** The browser's SQLite has no FTS5, so this scans the table. */
+export const browserSearchIndex: SearchIndex = {
+  prepare: () => undefined,
+  createMatchCondition(db, { table, getTextSql }, phrases) {
+    const matchingRowIds = db
+      .values<[number, string]>(
+        sql.raw(`SELECT rowid, ${getTextSql(table)} FROM ${table}`),
+      )
+      .filter(([, text]) =>
+        phrases.every((phrase) => findPhraseRanges(text, phrase).length > 0),
+      )
+      .map(([rowId]) => rowId);
+    return inArray(sql.raw(`${table}.rowid`), matchingRowIds);
+  },
+};

@@ -1,0 +1,110 @@
+import { eq, sql } from "drizzle-orm";
+import fc from "fast-check";
+import { fullTextSearchIndex } from "../../adapters/searchIndex";
+import { searchEntries } from "../../db/search";
+import { TABLES } from "../../db/tables";
+import { browserSearchIndex } from "../../dev/browser/searchIndex";
+import { parseSearchQuery } from "../../domain/search/searchQuery";
+import { createSampleAccount } from "../support/sampleAccount";
+
+let db;
+
+beforeEach(async () => {
+  ({ db } = await createSampleAccount());
+});
+
+function findTitles(query, index = fullTextSearchIndex) {
+  return searchEntries(db, index, parseSearchQuery(query)).map((result) => result.title);
+}
+
+function rewriteOrchardDream(description) {
+  db.update(TABLES.dreams)
+    .set({ description })
+    .where(eq(TABLES.dreams.title, "The orchard"))
+    .run();
+}
+
+describe.each([
+  ["FTS5", fullTextSearchIndex],
+  ["the browser stand-in", browserSearchIndex],
+])("searchEntries with %s", (_, index) => {
+  it("returns messages, dreams and interpretations, newest first", () => {
+    const results = searchEntries(db, index, parseSearchQuery("deadline"));
+
+    expect(results.map((result) => result.kind)).toEqual([
+      "message",
+      "dream",
+      "interpretation",
+    ]);
+  });
+
+  it.each([
+    "CAFÉ",
+    "cafe",
+    "cafe\u0301",
+    "caf",
+    "creme cafe",
+    '"café',
+    "café*",
+    "-café",
+    "didn’t",
+    "self-care",
+  ])("finds a dream with the query %s", (query) => {
+    rewriteOrchardDream("A Café crème, and self-care I didn't order");
+
+    expect(findTitles(query, index)).toContain("The orchard");
+  });
+
+  it.each([
+    "barefoot OR bookshelf",
+    "barefoot NOT bookshelf",
+    "text:barefoot",
+    "NEAR(barefoot)",
+    "breathe under AND zzz",
+    "*",
+  ])("reads no operator in %s", (query) => {
+    expect(findTitles(query, index)).toEqual([]);
+  });
+
+  it("does not match the JSON keys of an interpretation", () => {
+    expect(findTitles("symbol", index)).toEqual([]);
+  });
+});
+
+describe("the FTS5 index", () => {
+  it("accepts any query", () => {
+    const query = fc.oneof(fc.string(), fc.string({ unit: "binary" }));
+
+    fc.assert(fc.property(query, (text) => Array.isArray(findTitles(text))));
+  });
+
+  it("drops the previous text of an edited dream", () => {
+    rewriteOrchardDream("Nothing but an empty field");
+
+    expect(findTitles("barefoot")).toEqual([]);
+  });
+
+  it("keeps no word of a deleted conversation in its storage", () => {
+    const readIndexBytes = () =>
+      db
+        .values(sql`SELECT block FROM messages_search_data`)
+        .map(String)
+        .join();
+    expect(readIndexBytes()).toContain("reezing");
+
+    db.delete(TABLES.conversations).run();
+
+    expect(readIndexBytes()).not.toContain("reezing");
+  });
+
+  it("is rebuilt after a migration drops its triggers", () => {
+    for (const event of ["insert", "update", "delete"]) {
+      db.run(sql.raw(`DROP TRIGGER dreams_search_${event}`));
+    }
+    rewriteOrchardDream("Nothing but an empty meadow");
+
+    fullTextSearchIndex.prepare(db);
+
+    expect(findTitles("meadow")).toEqual(["The orchard"]);
+  });
+});

@@ -1,0 +1,84 @@
+import { compareDesc } from "date-fns/compareDesc";
+import { parseISO } from "date-fns/parseISO";
+import { desc, eq, type SQL, sql } from "drizzle-orm";
+import type { SearchIndex } from "../adapters/searchIndex";
+import type { SearchPhrase } from "../domain/search/searchQuery";
+import type { Database } from "./database";
+import { conversations, messages } from "./schema/conversations";
+import { dreams, interpretations } from "./schema/dreams";
+import { SEARCH_SOURCES } from "./searchSources";
+
+export const SEARCH_RESULT_LIMIT = 100;
+
+export interface SearchResult {
+  kind: keyof typeof SEARCH_SOURCES;
+  id: string;
+  /** The conversation or the dream that contains the match. */
+  parentId: string;
+  title: string;
+  text: string;
+  /** A message's timestamp or a dream's calendar date. */
+  date: string;
+}
+
+/** Returns the newest entries that contain every phrase. */
+export function searchEntries(
+  db: Database,
+  index: SearchIndex,
+  phrases: SearchPhrase[],
+): SearchResult[] {
+  if (phrases.length === 0) return [];
+  const matchRows = (kind: SearchResult["kind"]): SQL =>
+    index.createMatchCondition(db, SEARCH_SOURCES[kind], phrases);
+  const dreamColumns = {
+    parentId: dreams.id,
+    title: dreams.title,
+    date: dreams.dreamDate,
+  };
+
+  const messageResults = db
+    .select({
+      ...selectSourceColumns("message"),
+      parentId: conversations.id,
+      title: conversations.title,
+      date: messages.createdAt,
+    })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .where(matchRows("message"))
+    .orderBy(desc(messages.createdAt))
+    .limit(SEARCH_RESULT_LIMIT)
+    .all();
+  const dreamResults = db
+    .select({ ...selectSourceColumns("dream"), ...dreamColumns })
+    .from(dreams)
+    .where(matchRows("dream"))
+    .orderBy(desc(dreams.dreamDate))
+    .limit(SEARCH_RESULT_LIMIT)
+    .all();
+  const interpretationResults = db
+    .select({ ...selectSourceColumns("interpretation"), ...dreamColumns })
+    .from(interpretations)
+    .innerJoin(dreams, eq(dreams.id, interpretations.dreamId))
+    .where(matchRows("interpretation"))
+    .orderBy(desc(dreams.dreamDate))
+    .limit(SEARCH_RESULT_LIMIT)
+    .all();
+
+  return [...messageResults, ...dreamResults, ...interpretationResults]
+    .sort((first, second) => compareDesc(parseISO(first.date), parseISO(second.date)))
+    .slice(0, SEARCH_RESULT_LIMIT);
+}
+
+function selectSourceColumns(kind: SearchResult["kind"]): {
+  kind: SQL<SearchResult["kind"]>;
+  id: SQL<string>;
+  text: SQL<string>;
+} {
+  const { table, getTextSql } = SEARCH_SOURCES[kind];
+  return {
+    kind: sql`${kind}`,
+    id: sql`${sql.identifier(table)}.id`,
+    text: sql`${sql.raw(getTextSql(table))}`,
+  };
+}
