@@ -5,9 +5,12 @@ export interface SearchSource {
   getTextSql(row: string): string;
 }
 
-function joinJsonStrings(column: string): string {
-  const strings = `SELECT group_concat(value, ' · ') FROM json_tree(${column}) WHERE type = 'text'`;
-  return `coalesce((${strings}), '')`;
+function joinLines(...expressions: string[]): string {
+  return `concat_ws(char(10), ${expressions.join(", ")})`;
+}
+
+function selectJsonStrings(column: string): string {
+  return `(SELECT group_concat(value, char(10)) FROM json_tree(${column}) WHERE type = 'text')`;
 }
 
 export const SEARCH_SOURCES = {
@@ -15,21 +18,21 @@ export const SEARCH_SOURCES = {
   dream: {
     table: "dreams",
     getTextSql: (row) =>
-      [
+      joinLines(
         `${row}.description`,
         `${row}.life_context`,
+        selectJsonStrings(`${row}.tags`),
         `${row}.title`,
-        joinJsonStrings(`${row}.tags`),
-      ].join(" || ' ' || "),
+      ),
   },
   interpretation: {
     table: "interpretations",
     getTextSql: (row) =>
-      [
+      joinLines(
         `${row}.waking_links`,
-        joinJsonStrings(`${row}.symbols`),
-        joinJsonStrings(`${row}.questions`),
-        joinJsonStrings(`${row}.themes`),
-      ].join(" || ' ' || "),
+        selectJsonStrings(`${row}.symbols`),
+        selectJsonStrings(`${row}.questions`),
+        selectJsonStrings(`${row}.themes`),
+      ),
   },
 } satisfies Record<string, SearchSource>;

@@ -28,6 +28,10 @@
         margin: auto;
         overflow: hidden;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

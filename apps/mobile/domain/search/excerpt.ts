@@ -13,7 +13,7 @@ export function createExcerpt(
   fullText: string,
   phrases: SearchPhrase[],
 ): ExcerptSegment[] {
-  const text = collapseWhitespace(removeMarkdownEmphasis(fullText));
+  const text = convertToSingleLine(removeMarkdownEmphasis(fullText));
   const ranges = phrases
     .flatMap((phrase) => findPhraseRanges(text, phrase))
     .sort((first, second) => first.start - second.start);
@@ -30,4 +30,9 @@ export function createExcerpt(
   }
   segments.push({ text: text.slice(position), isMatch: false });
   return segments.filter((segment) => segment.text !== "");
+}
+
+/** A line that ends in a word, such as a tag or a title, is followed by a visible separator. */
+function convertToSingleLine(text: string): string {
+  return collapseWhitespace(text.trim().replace(/([\p{L}\p{N}])\n/gu, "$1 · "));
 }

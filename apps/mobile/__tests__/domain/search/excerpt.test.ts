@@ -44,3 +44,9 @@ it("always returns a suffix of the text", () => {
     }),
   );
 });
+
+it("separates lines that are not sentences", () => {
+  expect(formatExcerpt("It rained.\nwater\nhome", "water")).toBe(
+    "It rained. [water] · home",
+  );
+});
