@@ -8,7 +8,6 @@ import type {
 export interface ReplyState {
   latestReplies: Partial<Record<string, ConversationMessage>>;
   drafts: Partial<Record<string, MessageContent>>;
-  unsavedDraftIds: string[];
   /** The conversation that shows the message limit sheet. */
   limitedConversationId: string | null;
 }
@@ -17,7 +16,6 @@ export function createReplyStore(): StoreApi<ReplyState> {
   return createStore<ReplyState>(() => ({
     latestReplies: {},
     drafts: {},
-    unsavedDraftIds: [],
     limitedConversationId: null,
   }));
 }

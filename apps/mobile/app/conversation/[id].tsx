@@ -1,11 +1,55 @@
-import type { ReactNode } from "react";
+import { useIsFocused, useLocalSearchParams, useRouter } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { ConversationView } from "../../components/companion/ConversationView";
+import { EmptyState, LoadErrorState } from "../../components/ui/EmptyState";
 import { NavigationBar } from "../../components/ui/NavigationBar";
-import { Screen } from "../../components/ui/Screen";
+import { ScrollScreen } from "../../components/ui/ScrollScreen";
+import { useDependencies } from "../../context/RuntimeContext";
+import { NEW_CONVERSATION_ID } from "../../domain/companion/conversation";
+import { useConversation } from "../../hooks/useConversations";
 
-export default function Route(): ReactNode {
+export default function ConversationScreen(): ReactNode {
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const { id, messageId } = useLocalSearchParams<{ id: string; messageId?: string }>();
+  const [generatedId] = useState(useDependencies().cryptography.createUuid);
+  const isNew = id === NEW_CONVERSATION_ID;
+  const conversationId = isNew ? generatedId : id;
+  const { data: conversation, isError, refetch } = useConversation(conversationId);
+
+  // Unlike a navigation, a new parameter keeps the screen mounted and the keyboard open.
+  useEffect(() => {
+    if (isNew && isFocused && conversation) router.setParams({ id: conversation.id });
+  }, [conversation, isFocused, isNew, router]);
+
+  if (isError) {
+    return (
+      <ScrollScreen header={<NavigationBar />}>
+        <LoadErrorState onRetry={() => void refetch()} />
+      </ScrollScreen>
+    );
+  }
+  if (conversation === null && !isNew) {
+    return (
+      <ScrollScreen header={<NavigationBar />}>
+        <EmptyState
+          artwork="rain"
+          title="This conversation isn't here"
+          message="It may have been deleted from this phone."
+          action={{
+            label: "See conversations",
+            onPress: () => router.dismissTo("/companion"),
+          }}
+        />
+      </ScrollScreen>
+    );
+  }
   return (
-    <Screen>
-      <NavigationBar title="conversation/[id]" />
-    </Screen>
+    <ConversationView
+      key={`${conversationId}/${messageId}`}
+      conversationId={conversationId}
+      conversation={conversation ?? null}
+      highlightedMessageId={messageId}
+    />
   );
 }

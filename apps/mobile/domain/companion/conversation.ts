@@ -2,9 +2,11 @@ import { Perspective } from "@stillmere/shared/schemas";
 import * as z from "zod";
 import { collapseWhitespace, truncateText } from "../text";
 import { timestampSchema } from "../timestamp";
+import { convertToPlainText } from "./markdown";
 import { moodSchema } from "./mood";
 
 const TITLE_MAX_LENGTH = 40;
+const PREVIEW_MAX_LENGTH = 120;
 
 /** The route parameter and draft id of a conversation that has no message yet. */
 export const NEW_CONVERSATION_ID = "new";
@@ -57,4 +59,15 @@ export function createConversationTitle(firstMessageText: string): string {
 export function getNextMessageTimestamp(now: Date, previousTimestamp?: string): string {
   const earliestTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
   return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+}
+
+export function getPlainText({ role, text }: ConversationMessage): string {
+  return role === "assistant" ? convertToPlainText(text) : text;
+}
+
+/** Returns the last paragraph of the last message, which is where a reply asks its question. */
+export function getPreviewText({ origin, lastMessageText }: ConversationPreview): string {
+  if (origin === "dream") return "From a dream";
+  const lastParagraph = lastMessageText?.trim().split("\n").at(-1) ?? "";
+  return truncateText(convertToPlainText(lastParagraph), PREVIEW_MAX_LENGTH);
 }

@@ -17,3 +17,7 @@ export const MOOD_LABELS: Record<Mood, string> = {
 export function isLowMood(mood: Mood | null): boolean {
   return mood !== null && mood <= 2;
 }
+
+export function describeMood(mood: Mood): string {
+  return `Feeling ${MOOD_LABELS[mood].toLowerCase()}`;
+}

@@ -1,0 +1,109 @@
+import { useRouter } from "expo-router";
+import { type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { RADIUS, SPACING } from "../../constants/tokens";
+import { createStylesHook, useColors } from "../../context/PaletteContext";
+import {
+  type ConversationPreview,
+  getPreviewText,
+} from "../../domain/companion/conversation";
+import { formatLastMessageTime } from "../../domain/companion/timeline";
+import { useLocale } from "../../hooks/useDevice";
+import { AppText } from "../ui/AppText";
+import { PressableCard } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { PressableScale } from "../ui/PressableScale";
+
+const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
+
+interface ConversationRowProps {
+  conversation: ConversationPreview;
+  now: Date;
+  onDelete: () => void;
+}
+
+export function ConversationRow({
+  conversation,
+  now,
+  onDelete,
+}: ConversationRowProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const router = useRouter();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { id, title, origin, updatedAt } = conversation;
+  const previewText = getPreviewText(conversation);
+  const time = formatLastMessageTime(new Date(updatedAt), now, useLocale());
+
+  // FlashList recycles the row for another conversation, which must not inherit an open swipe.
+  useEffect(() => swipeableRef.current?.reset(), [id]);
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      containerStyle={styles.swipeable}
+      renderRightActions={() => (
+        // A screen reader uses the card's action instead.
+        <PressableScale
+          aria-hidden
+          aria-label="Delete"
+          onPress={handleDelete}
+          style={styles.deleteButton}
+        >
+          <Icon name="trash" color={colors.onPrimary} />
+          <AppText variant="badge" color="onPrimary">
+            Delete
+          </AppText>
+        </PressableScale>
+      )}
+    >
+      <PressableCard
+        aria-label={`${title}, ${time}, ${previewText}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleDelete}
+        onPress={() => router.push(`/conversation/${id}`)}
+        onLongPress={handleDelete}
+        style={styles.card}
+      >
+        <IconTile icon={origin === "dream" ? "moon" : "chatbubble-ellipses"} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {previewText}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textMuted">
+          {time}
+        </AppText>
+      </PressableCard>
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  swipeable: { overflow: "visible" },
+  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+  deleteButton: {
+    minWidth: 76,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    marginLeft: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.danger,
+  },
+}));

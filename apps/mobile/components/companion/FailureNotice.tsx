@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/tokens";
+import type { ConversationMessage } from "../../domain/companion/conversation";
+import { useResumeMessage } from "../../hooks/useMessages";
+import { useIsReplyStreaming } from "../../hooks/useReplies";
+import { AppText } from "../ui/AppText";
+import { Chip } from "../ui/Chip";
+import { InlineError } from "../ui/InlineError";
+
+interface FailureNoticeProps {
+  message: ConversationMessage;
+  isLastMessage: boolean;
+}
+
+export function FailureNotice({ message, isLastMessage }: FailureNoticeProps): ReactNode {
+  const resumeMessage = useResumeMessage();
+  const isStreaming = useIsReplyStreaming(message.conversationId);
+  const handleResume = (): void => resumeMessage.mutate(message.id);
+
+  if (message.role === "assistant" && message.text !== "") {
+    return (
+      <View style={styles.row}>
+        <AppText variant="caption" color="textMuted">
+          The reply was cut short
+        </AppText>
+        {!isStreaming && (
+          <Chip label="Continue" icon="play-forward" isSelected onPress={handleResume} />
+        )}
+      </View>
+    );
+  }
+  // One Retry delivers the earlier unsent messages too, because they are part of the history.
+  return (
+    <View style={[styles.row, styles.trailing]}>
+      <InlineError message="Not sent" />
+      {isLastMessage && !isStreaming && (
+        <Chip label="Retry" icon="refresh" isSelected onPress={handleResume} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+  },
+  trailing: { justifyContent: "flex-end" },
+});
