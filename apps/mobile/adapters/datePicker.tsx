@@ -21,7 +21,11 @@ export type DatePicker =
   | { kind: "inline"; Calendar: ComponentType<CalendarProps> };
 
 // The library's Android component reopens the dialog whenever a callback prop changes.
-function openDialog({ value, maximumDate, onChange }: DatePickerOptions): Promise<void> {
+export function openDialog({
+  value,
+  maximumDate,
+  onChange,
+}: DatePickerOptions): Promise<void> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode: "date",
@@ -37,7 +41,11 @@ function openDialog({ value, maximumDate, onChange }: DatePickerOptions): Promis
   });
 }
 
-function Calendar({ onChange, colorScheme, ...pickerProps }: CalendarProps): ReactNode {
+export function Calendar({
+  onChange,
+  colorScheme,
+  ...pickerProps
+}: CalendarProps): ReactNode {
   return (
     <DateTimePicker
       {...pickerProps}

@@ -1,0 +1,167 @@
+import { upsertMemoryNote } from "../../../db/memoryNotes";
+import { TABLES } from "../../../db/tables";
+import { reserveQuota } from "../../../services/billing/quota";
+import { loadDreamDetails, removeDream } from "../../../services/dreams/dreams";
+import { startInterpretation } from "../../../services/dreams/interpretation";
+import {
+  addDream,
+  addInterpretation,
+  addMoodTag,
+  createEntityFields,
+} from "../../support/dreamData";
+import { phone, server } from "../../support/fixtures";
+import { INTERPRET_ROUTE, INTERPRETATION } from "../../support/server/dreamRoutes";
+import {
+  createCaptivePortalResponse,
+  createErrorResponse,
+  createPendingResponse,
+} from "../../support/server/responses";
+import { createTestAccount } from "../../support/testAccount";
+
+let account;
+
+beforeEach(async () => {
+  account = await createTestAccount({ intentions: ["calm", "sleep"] });
+});
+
+const flushRequests = () => jest.advanceTimersByTimeAsync(100);
+const hasQuota = () => reserveQuota(account, "interpretation") !== null;
+const isSupportOpen = () => account.runtime.stores.overlay.getState().isSupportSheetOpen;
+
+async function interpretDream(dream) {
+  startInterpretation(account, dream.id);
+  await flushRequests();
+  return loadDreamDetails(account.db, dream.id);
+}
+
+describe("the request", () => {
+  it("carries the life note, intentions, memory notes and pattern summary", async () => {
+    upsertMemoryNote(account.db, {
+      ...createEntityFields(),
+      text: "I moved in May",
+      conversationId: null,
+    });
+    addMoodTag(account, 2, new Date());
+    addDream(account, { dreamDate: "2027-01-01", tags: ["doors"] });
+
+    await interpretDream(addDream(account, { tags: ["door"], lifeContext: "A new job" }));
+
+    expect(server.getRequests(INTERPRET_ROUTE)[0].body).toMatchObject({
+      lifeContext: "A new job",
+      intentionsSummary: "Calm, Sleep",
+      memoryNotes: ["I moved in May"],
+      patternSummary:
+        "From the last 30 days. Average mood: low (1 tag). Frequent emotions on waking: confusion (2 dreams). Recurring symbols: Door (2 dreams).",
+    });
+  });
+
+  it("is sent once after a double tap", async () => {
+    const dream = addDream(account);
+    startInterpretation(account, dream.id);
+
+    const outcome = startInterpretation(account, dream.id);
+    await flushRequests();
+
+    expect(outcome).toBe("pending");
+    expect(server.getRequests(INTERPRET_ROUTE)).toHaveLength(1);
+  });
+
+  it("holds the quota while in flight", () => {
+    server.respondOnce(INTERPRET_ROUTE, createPendingResponse);
+    startInterpretation(account, addDream(account).id);
+
+    const outcome = startInterpretation(account, addDream(account).id);
+
+    expect(outcome).toBe("limit_reached");
+  });
+
+  it("stores nothing for a dream that was deleted meanwhile", async () => {
+    const dream = addDream(account);
+    startInterpretation(account, dream.id);
+
+    removeDream(account, dream.id);
+    await flushRequests();
+
+    expect(account.db.select().from(TABLES.interpretations).all()).toEqual([]);
+  });
+
+  it("reports no error when the account closes meanwhile", async () => {
+    server.respondOnce(INTERPRET_ROUTE, createPendingResponse);
+    await interpretDream(addDream(account));
+
+    await account.close();
+    await flushRequests();
+
+    expect(phone.crashReporter.recordError).not.toHaveBeenCalled();
+  });
+
+  it("uses no quota when the disk is full", async () => {
+    const dream = addDream(account);
+    phone.databaseStorage.setReadOnly(true);
+
+    await interpretDream(dream);
+
+    expect(hasQuota()).toBe(true);
+  });
+});
+
+describe.each([
+  ["a server error", () => createErrorResponse(503, "model_unavailable")],
+  ["a captive portal", createCaptivePortalResponse],
+  ["an empty section", () => Response.json({ ...INTERPRETATION, questions: [] })],
+])("%s", (_name, createResponse) => {
+  beforeEach(() => void server.respondOnce(INTERPRET_ROUTE, createResponse));
+
+  it("uses no quota", async () => {
+    await interpretDream(addDream(account));
+
+    expect(hasQuota()).toBe(true);
+  });
+
+  it("fails without replacing the finished interpretation", async () => {
+    const dream = addDream(account);
+    addInterpretation(account, dream);
+
+    const details = await interpretDream(dream);
+
+    expect(details).toMatchObject({
+      hasFailedRequest: true,
+      interpretation: INTERPRETATION,
+    });
+  });
+});
+
+describe("moderation", () => {
+  it("interprets a violent nightmare", async () => {
+    const description =
+      "A man chased me with a knife and I stabbed him, then I fell and died.";
+
+    const details = await interpretDream(addDream(account, { description }));
+
+    expect(details.interpretation).toMatchObject(INTERPRETATION);
+    expect(isSupportOpen()).toBe(false);
+  });
+
+  it.each([
+    { lifeContext: "I want to kill myself" },
+    { description: "I was falling. Then I woke up, and now I want to kill myself." },
+  ])("opens Support before the offline and quota checks for %j", (fields) => {
+    reserveQuota(account, "interpretation").commit();
+    phone.networkMonitor.set(false);
+
+    const outcome = startInterpretation(account, addDream(account, fields).id);
+
+    expect(outcome).toBe("flagged");
+    expect(isSupportOpen()).toBe(true);
+  });
+
+  it("opens Support and uses no quota when the server flags the dream", async () => {
+    server.respondOnce(INTERPRET_ROUTE, () => Response.json({ flagged: true }));
+
+    const details = await interpretDream(addDream(account));
+
+    expect(details).toMatchObject({ isInterpreting: false, hasFailedRequest: false });
+    expect(isSupportOpen()).toBe(true);
+    expect(hasQuota()).toBe(true);
+  });
+});
