@@ -66,7 +66,7 @@ export async function submitLogin(page, { email, password }, buttonName) {
   await page.getByRole("button", { name: buttonName }).click();
 }
 
-export async function completeOnboarding(page) {
+export async function submitOnboarding(page) {
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("checkbox", { name: /^Calm/ }).click();
   await page.getByRole("button", { name: "Continue" }).click();
@@ -78,5 +78,5 @@ export async function completeOnboarding(page) {
 /** Opens Home for a member with no entries. */
 export async function openHome(page, login = MEMBER_LOGIN) {
   await openSignedIn(page, login);
-  await completeOnboarding(page);
+  await submitOnboarding(page);
 }

@@ -1,5 +1,5 @@
 import {
-  completeOnboarding,
+  submitOnboarding,
   createLogin,
   readMailedCode,
   registerAccount,
@@ -19,7 +19,7 @@ test("acceptance 1: sign-up and onboarding lead to the hour's suggestion and emp
   await page
     .getByLabel("6-digit code")
     .pressSequentially(await readMailedCode(login.email));
-  await completeOnboarding(page);
+  await submitOnboarding(page);
 
   await expect(page.getByText("For your evening")).toBeVisible();
   await page.getByRole("tab", { name: "Companion" }).click();

@@ -38,7 +38,7 @@ export function SceneHeader({ scene, title, subtitle }: SceneHeaderProps): React
       />
       <LinearGradient
         colors={[ARTWORK_COLORS.night, `${ARTWORK_COLORS.night}00`]}
-        locations={[0.8, 1]}
+        locations={[0.6, 1]}
         style={[styles.scrim, { opacity: scene.scrimOpacity }]}
       />
       <View style={[styles.text, { paddingTop }]}>
@@ -54,6 +54,6 @@ export function SceneHeader({ scene, title, subtitle }: SceneHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: "125%" },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, height: "170%" },
   text: { paddingHorizontal: SCREEN_PADDING },
 });

@@ -28,12 +28,12 @@ export const HOME_SCENES: Record<SuggestedCategory, HomeScene> = {
     artwork: "homeUnwind",
     skyColor: "#443467",
     contentStyle: "light",
-    scrimOpacity: 0.25,
+    scrimOpacity: 0.2,
   },
   sleep: {
     artwork: "homeSleep",
     skyColor: "#141E46",
     contentStyle: "light",
-    scrimOpacity: 0.15,
+    scrimOpacity: 0.1,
   },
 };

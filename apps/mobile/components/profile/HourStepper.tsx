@@ -11,7 +11,7 @@ import { IconButton } from "../ui/IconButton";
 import { ArtworkTile } from "./ArtworkTile";
 
 /** At the default text size, a narrower window cannot fit "11:00 PM" beside the artwork. */
-const ARTWORK_MIN_WINDOW_WIDTH = 360;
+const ARTWORK_MIN_WINDOW_WIDTH = 375;
 
 interface HourStepperProps {
   label: string;
