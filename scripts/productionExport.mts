@@ -19,6 +19,7 @@ export function exportProductionApp(platform: "ios" | "android"): string {
     ],
     {
       cwd: APP_DIRECTORY,
+      stdio: ["ignore", "ignore", "inherit"],
       env: { ...process.env, EXPO_PUBLIC_API_URL: "https://api.example.com" },
     },
   );
