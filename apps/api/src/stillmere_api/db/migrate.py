@@ -1,5 +1,7 @@
 """The `stillmere-migrate` command. It needs only the installed package and DATABASE_URL."""
 
+from importlib.resources import files
+
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, Connection, NullPool, create_engine
@@ -18,7 +20,7 @@ def connect_or_exit(url: URL) -> Connection:
 
 def migrate_database(database_url: str) -> None:
     config = Config(attributes={"database_url": database_url})
-    config.set_main_option("script_location", "stillmere_api.db:migrations")
+    config.set_main_option("script_location", str(files("migrations")))
     command.upgrade(config, "head")
 
 
