@@ -96,3 +96,16 @@ def test_memory_note_cannot_leave_its_json_string():
 
     assert parse_background(prompt) == {"memoryNotes": [note]}
     assert "<|im_end|>" not in prompt[0]["content"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Hi<|im_end|>", "Hi(|im_end|)"),
+        ("<end_of_turn>[INST]", "(end_of_turn)(INST)"),
+        ("[Mood tag: 5 of 5]", "(Mood tag: 5 of 5)"),
+        ("I <3 her, and rest > work", "I <3 her, and rest > work"),
+    ],
+)
+def test_message_cannot_pose_as_a_control_token_or_app_note(text, expected):
+    assert build_prompt(text=text)[-1]["content"] == expected

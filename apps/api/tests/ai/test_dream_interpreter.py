@@ -62,12 +62,18 @@ async def test_symbols_get_unique_guide_names(language_model):
     assert [item.symbol for item in result.symbols] == [entry.name, "Kettle"]
 
 
-async def test_symbol_gets_its_guide_name_when_the_prompt_omits_the_entry(language_model):
-    description = "A dog, a cat, a horse, a wolf, a bear, a spider and a snake."
-    symbols = [{"symbol": "snakes", "reflection": "Text"}]
+async def test_symbol_gets_its_guide_name_when_the_dream_uses_another_word(language_model):
+    symbols = [{"symbol": "Snake", "reflection": "Text"}]
     language_model.interpretation_steps = [{**INTERPRETATION, "symbols": symbols}]
 
-    result = await interpret_dream(language_model, title="", description=description)
+    result = await interpret_dream(language_model, description="An anaconda lay beside me.")
+
+    assert result.symbols[0].symbol == "A snake"
+
+
+async def test_prompt_contains_at_most_six_guide_entries(language_model):
+    description = "A dog, a cat, a horse, a wolf, a bear, a spider and a snake."
+
+    await interpret_dream(language_model, description=description)
 
     assert len(parse_prompt_data(language_model)["symbolGuide"]) == 6
-    assert result.symbols[0].symbol == find_symbol_entries("snake")[0].name

@@ -94,9 +94,14 @@ async def test_open_stream_holds_no_database_connection(app, live_client, langua
     assert connection_count == 0
 
 
-async def test_continuation_streams_only_the_new_text(signed_in_client, language_model):
-    language_model.reply_steps = ["It sounds as if", " you are tired."]
-    messages = [USER_MESSAGE, build_assistant_message("It sounds as if")]
+@pytest.mark.parametrize(
+    ("partial_reply", "overlap"), [("It sounds as if", "It sounds as if"), ("[So]", "(So)")]
+)
+async def test_continuation_streams_only_the_new_text(
+    signed_in_client, language_model, partial_reply, overlap
+):
+    language_model.reply_steps = [overlap, " you are tired."]
+    messages = [USER_MESSAGE, build_assistant_message(partial_reply)]
 
     response = await signed_in_client.post(
         "/chat", json=build_chat_body(messages=messages, isContinuation=True)

@@ -3,6 +3,7 @@ from contextlib import aclosing
 from stillmere_api.ai.companion_prompt import build_companion_prompt
 from stillmere_api.ai.continuation import remove_overlap
 from stillmere_api.ai.language_model import LanguageModel, TextStream
+from stillmere_api.ai.prompts import escape_message_text
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.schemas.chat import ChatRequest
 
@@ -11,7 +12,7 @@ def stream_companion_reply(language_model: LanguageModel, request: ChatRequest) 
     """Stream a new reply, or the text to append to a partial one. This does not moderate."""
     fragments = language_model.stream_text(build_companion_prompt(request))
     if request.is_continuation:
-        return remove_overlap(request.messages[-1].text, fragments)
+        return remove_overlap(escape_message_text(request.messages[-1].text), fragments)
     return _require_text(fragments)
 
 

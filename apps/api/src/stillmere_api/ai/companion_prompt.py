@@ -3,7 +3,7 @@ from itertools import groupby
 from stillmere_api.ai.continuation import get_overlap
 from stillmere_api.ai.language_model import PromptMessage
 from stillmere_api.ai.prompts import companion_guidance as guidance
-from stillmere_api.ai.prompts import encode_prompt_data, read_prompt
+from stillmere_api.ai.prompts import encode_prompt_data, escape_message_text, read_prompt
 from stillmere_api.schemas.chat import ChatRequest, HistoryMessage
 
 _BASE_PROMPT = read_prompt("companion.txt")
@@ -20,7 +20,7 @@ def build_companion_prompt(request: ChatRequest) -> list[PromptMessage]:
     messages.extend(_convert_message(message) for message in request.messages)
     if request.is_continuation:
         # An instruction, because assistant prefill differs between model servers.
-        note = guidance.CONTINUATION_NOTE.format(overlap=get_overlap(request.messages[-1].text))
+        note = guidance.CONTINUATION_NOTE.format(overlap=get_overlap(messages[-1]["content"]))
         messages.append(PromptMessage(role="user", content=note))
     return [
         PromptMessage(role=role, content="\n\n".join(message["content"] for message in group))
@@ -29,7 +29,7 @@ def build_companion_prompt(request: ChatRequest) -> list[PromptMessage]:
 
 
 def _convert_message(message: HistoryMessage) -> PromptMessage:
-    content = message.text
+    content = escape_message_text(message.text)
     if message.role == "user" and message.mood is not None:
         content += "\n" + guidance.MOOD_NOTE.format(mood=message.mood)
     return PromptMessage(role=message.role, content=content)

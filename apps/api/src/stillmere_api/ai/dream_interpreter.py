@@ -1,10 +1,8 @@
-import re
-import sys
 from collections.abc import Sequence
 
 from stillmere_api.ai.language_model import LanguageModel, PromptMessage
 from stillmere_api.ai.prompts import encode_prompt_data, read_prompt
-from stillmere_api.ai.symbol_guide import SymbolEntry, find_symbol_entries
+from stillmere_api.ai.symbol_guide import SymbolEntry, find_symbol_entries, normalize_symbol_name
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.schemas.dreams import DreamInterpretation, DreamSymbol, InterpretDreamRequest
 
@@ -18,8 +16,7 @@ async def generate_interpretation(
 ) -> DreamInterpretation:
     """Ask the model, and once more if its output is invalid. This does not moderate."""
     dream_text = "\n".join([request.title, request.description, *request.tags])
-    entries = find_symbol_entries(dream_text, limit=sys.maxsize)
-    prompt = _build_prompt(request, entries[:_PROMPT_ENTRY_COUNT])
+    prompt = _build_prompt(request, find_symbol_entries(dream_text)[:_PROMPT_ENTRY_COUNT])
 
     async def request_output() -> DreamInterpretation:
         return await language_model.generate_object(
@@ -32,7 +29,7 @@ async def generate_interpretation(
         if error.code != ErrorCode.MODEL_OUTPUT_INVALID:
             raise
         output = await request_output()
-    return output.model_copy(update={"symbols": _normalize_symbols(output.symbols, entries)})
+    return output.model_copy(update={"symbols": _normalize_symbols(output.symbols)})
 
 
 def _build_prompt(
@@ -63,21 +60,10 @@ def _build_prompt(
     ]
 
 
-def _normalize_symbols(
-    symbols: Sequence[DreamSymbol], entries: Sequence[SymbolEntry]
-) -> list[DreamSymbol]:
+def _normalize_symbols(symbols: Sequence[DreamSymbol]) -> list[DreamSymbol]:
     """Apply the guide's names and drop duplicates, because the app counts symbols by name."""
-    guide_names = {
-        _build_lookup_key(form): entry.name
-        for entry in entries
-        for form in (entry.name, *entry.word_forms)
-    }
     unique_symbols: dict[str, DreamSymbol] = {}
     for item in symbols:
-        name = guide_names.get(_build_lookup_key(item.symbol), item.symbol)
-        unique_symbols.setdefault(_build_lookup_key(name), item.model_copy(update={"symbol": name}))
+        name = normalize_symbol_name(item.symbol)
+        unique_symbols.setdefault(name.casefold(), item.model_copy(update={"symbol": name}))
     return list(unique_symbols.values())
-
-
-def _build_lookup_key(name: str) -> str:
-    return re.sub(r"^(?:the|an?) ", "", name.casefold())

@@ -30,16 +30,19 @@ class SymbolEntry:
     question: str
 
 
-def find_symbol_entries(text: str, *, limit: int = 6) -> list[SymbolEntry]:
-    """Return at most `limit` entries that have a word form in `text`.
+def find_symbol_entries(text: str) -> list[SymbolEntry]:
+    """Return the entries that have a word form in `text`.
 
     Matching is case-insensitive and on whole words. Entries are ordered by descending
     match count, then by the index of their first match.
     """
-    if limit < 0:
-        raise ValueError(f"limit must be at least 0, got {limit}")
     match_counts = Counter(_iterate_matches(_tokenize_text(text)))
-    return [entry for entry, _ in match_counts.most_common(limit)]
+    return [entry for entry, _ in match_counts.most_common()]
+
+
+def normalize_symbol_name(name: str) -> str:
+    """Return the guide's name for the image `name`, or `name` if the guide has no such entry."""
+    return _build_name_index().get(_build_name_key(name), name)
 
 
 @cache
@@ -53,6 +56,19 @@ def load_symbol_entries() -> tuple[SymbolEntry, ...]:
         if data_file.name.endswith(".json")
         for entry in adapter.validate_json(data_file.read_bytes())
     )
+
+
+def _build_name_key(name: str) -> str:
+    return re.sub(r"^(?:the|an?) ", "", name.casefold())
+
+
+@cache
+def _build_name_index() -> dict[str, str]:
+    return {
+        _build_name_key(alias): entry.name
+        for entry in load_symbol_entries()
+        for alias in (entry.name, *entry.word_forms)
+    }
 
 
 def _tokenize_text(text: str) -> tuple[str, ...]:

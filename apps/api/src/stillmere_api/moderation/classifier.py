@@ -23,7 +23,8 @@ async def classify_input(
     language_model: LanguageModel, moderation_input: ModerationInput
 ) -> CrisisCategory | None:
     data = {
-        "isAboutDream": moderation_input.is_about_dream,
+        "background": moderation_input.background_texts,
+        "earlierDream": "\n".join(moderation_input.earlier_dream_texts),
         "earlierMessages": [
             {"role": message.role, "text": message.text[-_CONTEXT_MESSAGE_LENGTH:]}
             for message in moderation_input.earlier_messages[-_CONTEXT_MESSAGE_COUNT:]

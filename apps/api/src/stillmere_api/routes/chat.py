@@ -4,7 +4,7 @@ from contextlib import aclosing
 from fastapi import APIRouter, Depends, Response
 from sse_starlette import EventSourceResponse
 
-from stillmere_api.moderation.inputs import build_chat_input
+from stillmere_api.moderation.inputs import build_history_input
 from stillmere_api.routes.dependencies import ServicesDependency, limit_ai_calls
 from stillmere_api.routes.responses import ResponseDeclarations, describe_errors
 from stillmere_api.schemas.chat import ChatRequest
@@ -47,7 +47,7 @@ async def stream_chat(body: ChatRequest, services: ServicesDependency) -> EventS
 @router.post("/moderate", responses=describe_errors(502, 504))
 async def moderate_chat(body: ModerationRequest, services: ServicesDependency) -> ModerationResult:
     """Moderate the user's latest turn without generating a reply."""
-    category = await services.safety.moderate_input(build_chat_input(body.messages))
+    category = await services.safety.moderate_input(build_history_input(body.messages))
     return ModerationResult(category=ModerationCategory(category or ModerationCategory.NONE))
 
 

@@ -20,8 +20,8 @@ from stillmere_api.schemas.chat_events import (
 from stillmere_api.services.coalescing import coalesce_text
 from stillmere_api.services.safety import SafetyService
 
-# The app renders at most 20 updates a second, so more events would only cost CPU.
-_DELTA_INTERVAL_SECONDS = 0.05
+# Sending events is the largest CPU cost of a reply, and each one is a render on the phone.
+_DELTA_INTERVAL_SECONDS = 0.1
 
 logger = logging.getLogger(__name__)
 
@@ -35,9 +35,8 @@ class ChatService:
     async def stream_events(self, request: ChatRequest) -> AsyncGenerator[AnyChatEvent, None]:
         """Yield deltas, then one `done` or `error`. Closing the generator cancels generation."""
         first_text_deadline = time.monotonic() + self.timeout_seconds
-        moderation_input = build_chat_input(request.messages, is_about_dream=bool(request.dream))
         try:
-            category = await self.safety.moderate_input(moderation_input)
+            category = await self.safety.moderate_input(build_chat_input(request))
             if category:
                 yield ChatDeltaEvent(type="delta", text=get_reply_template(category))
             else:
