@@ -1,4 +1,3 @@
-import httpx
 import hypothesis
 import pytest
 from pwdlib import PasswordHash
@@ -7,7 +6,7 @@ from pwdlib.hashers.argon2 import Argon2Hasher
 from dev.settings import DevSettings
 from stillmere_api.app import create_app
 from stillmere_api.settings import Settings
-from tests.support.api import build_auth_headers, register_account
+from tests.support.api import build_auth_headers, create_client, register_account
 from tests.support.fakes import FakeClock, FakeLanguageModel, FakeMailer
 
 pytest_plugins = ["tests.support.database_fixtures", "tests.support.server_fixtures"]
@@ -43,9 +42,9 @@ def settings_overrides():
 
 
 @pytest.fixture
-def settings(request, database_url, settings_overrides):
+def settings_values(request, database_url, settings_overrides):
     request.getfixturevalue("environment")
-    values = {
+    return {
         "database_url": database_url,
         "jwt_secret": "test-secret-of-at-least-32-characters",
         "smtp_host": "127.0.0.1",
@@ -53,8 +52,13 @@ def settings(request, database_url, settings_overrides):
         "smtp_sender": "Stillmere <hello@example.com>",
         "llm_base_url": "http://127.0.0.1/v1",
         "llm_model": "test-model",
+        **settings_overrides,
     }
-    return Settings(**values | settings_overrides)
+
+
+@pytest.fixture
+def settings(settings_values):
+    return Settings(**settings_values)
 
 
 @pytest.fixture
@@ -82,8 +86,7 @@ async def app(request, settings, language_model, mailer, clock):
 
 @pytest.fixture
 async def client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+    async with create_client(app) as client:
         yield client
 
 

@@ -1,9 +1,4 @@
-from mailbox import Maildir
-
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Mailbox
-from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
 from stillmere_api.errors import ApiError
@@ -16,24 +11,6 @@ MAIL = Mail(EMAIL, "Your Stillmere code", "Your code is 123456\n")
 @pytest.fixture
 def settings_overrides(unused_tcp_port):
     return {"smtp_port": unused_tcp_port, "smtp_security": "none"}
-
-
-@pytest.fixture
-def inbox(settings, tmp_path):
-    def authenticate_login(_server, _session, _envelope, _mechanism, credentials):
-        return AuthResult(success=credentials == (b"user", b"secret"), handled=False)
-
-    controller = Controller(
-        Mailbox(tmp_path / "inbox"),
-        hostname=settings.smtp_host,
-        port=settings.smtp_port,
-        ready_timeout=60,
-        authenticator=authenticate_login,
-        auth_require_tls=False,
-    )
-    controller.start()
-    yield Maildir(tmp_path / "inbox")
-    controller.stop()
 
 
 async def test_mail_reaches_the_smtp_server(settings, inbox):

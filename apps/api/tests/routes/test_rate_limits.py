@@ -1,7 +1,6 @@
 import asyncio
 from collections import Counter
 
-import httpx
 import pytest
 from sqlalchemy import update
 
@@ -12,6 +11,7 @@ from tests.support.api import (
     build_auth_headers,
     build_chat_body,
     build_dream_body,
+    create_client,
     get_error,
     register_account,
 )
@@ -77,14 +77,26 @@ async def test_client_address_gets_60_unauthenticated_calls_a_minute(client):
     assert statuses == {400: 60, 429: 2}
 
 
-async def test_client_addresses_have_separate_limits(app, client):
-    await post_concurrently(client, "/auth/verify", UNKNOWN_CODE, 60)
-    transport = httpx.ASGITransport(app, client=("192.0.2.1", 1234))
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("192.0.2.1", "192.0.2.2", 400),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 400),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 400),
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+    ],
+)
+async def test_client_is_an_ipv4_address_or_an_ipv6_network(
+    app, connection, first_address, second_address, expected_status
+):
+    async with create_client(app, first_address) as client:
+        await client.post("/auth/verify", json=UNKNOWN_CODE)
+    connection.execute(update(RateLimitCounter).values(hit_count=60))
 
-    async with httpx.AsyncClient(transport=transport, base_url="http://test") as other_client:
-        response = await other_client.post("/auth/signup", json=CREDENTIALS)
+    async with create_client(app, second_address) as client:
+        response = await client.post("/auth/verify", json=UNKNOWN_CODE)
 
-    assert response.status_code == 202
+    assert response.status_code == expected_status
 
 
 async def test_account_gets_30_ai_calls_a_minute(signed_in_client):

@@ -2,6 +2,8 @@
 
 import json
 
+import httpx
+
 EMAIL = "ada@example.com"
 PASSWORD = "correct horse"
 CREDENTIALS = {"email": EMAIL, "password": PASSWORD}
@@ -11,6 +13,11 @@ DREAM = {
     "description": "The water kept rising all around me.",
     "wakeEmotion": "fear",
 }
+
+
+def create_client(app, client_address="127.0.0.1"):
+    transport = httpx.ASGITransport(app, client=(client_address, 1234))
+    return httpx.AsyncClient(transport=transport, base_url="http://test")
 
 
 def build_user_message(text, **fields):

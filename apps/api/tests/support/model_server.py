@@ -23,7 +23,7 @@ def encode_completion(content, finish_reason="stop"):
 
 
 class ModelServer:
-    """A scripted chat-completions endpoint."""
+    """A scripted chat-completions endpoint. An `asyncio.Event` step pauses the stream."""
 
     def __init__(self):
         self.status = 200
@@ -38,6 +38,8 @@ class ModelServer:
         body = await request.json()
         self.requests.append(request)
         self.bodies.append(body)
+        if self.completion is BLOCK_FOREVER:
+            await self._wait_for_disconnect()
         if self.status != 200 or not body.get("stream"):
             return web.Response(status=self.status, body=self.completion)
         response = web.StreamResponse(headers={"Content-Type": "text/event-stream"})
@@ -47,6 +49,8 @@ class ModelServer:
                 request.transport.close()
             elif step is BLOCK_FOREVER:
                 await self._wait_for_disconnect()
+            elif isinstance(step, asyncio.Event):
+                await step.wait()
             else:
                 await response.write(step)
                 await asyncio.sleep(0)

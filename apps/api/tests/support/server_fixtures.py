@@ -3,11 +3,15 @@
 import asyncio
 import socket
 from contextlib import aclosing
+from mailbox import Maildir
 
 import httpx
 import pytest
 import uvicorn
 from aiohttp import test_utils
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Mailbox
+from aiosmtpd.smtp import AuthResult
 
 from stillmere_api.ai.chat_completions import ChatCompletionsClient
 from stillmere_api.settings import LanguageModelSettings
@@ -20,14 +24,40 @@ def model_server():
 
 
 @pytest.fixture
-async def model_client(model_server):
+async def model_listener(model_server):
+    async with test_utils.RawTestServer(model_server.handle_request) as listener:
+        yield listener
+
+
+@pytest.fixture
+async def model_client(model_listener):
     """The production client, connected to `model_server`."""
-    async with test_utils.RawTestServer(model_server.handle_request) as server:
-        settings = LanguageModelSettings(
-            llm_base_url=str(server.make_url("/v1")), llm_model="test-model", llm_api_key="test-key"
-        )
-        async with aclosing(ChatCompletionsClient(settings)) as client:
-            yield client
+    base_url = str(model_listener.make_url("/v1"))
+    settings = LanguageModelSettings(
+        llm_base_url=base_url, llm_model="test-model", llm_api_key="test-key"
+    )
+    async with aclosing(ChatCompletionsClient(settings)) as client:
+        yield client
+
+
+@pytest.fixture
+def inbox(settings, tmp_path):
+    """Starts an SMTP server at the address in `settings`, and returns what it receives."""
+
+    def authenticate_login(_server, _session, _envelope, _mechanism, credentials):
+        return AuthResult(success=credentials == (b"user", b"secret"), handled=False)
+
+    controller = Controller(
+        Mailbox(tmp_path / "inbox"),
+        hostname=settings.smtp_host,
+        port=settings.smtp_port,
+        ready_timeout=60,
+        authenticator=authenticate_login,
+        auth_require_tls=False,
+    )
+    controller.start()
+    yield Maildir(tmp_path / "inbox")
+    controller.stop()
 
 
 @pytest.fixture

@@ -30,6 +30,7 @@ class Database:
             build_engine_url(database_url),
             # Most requests run single statements, which need no BEGIN and COMMIT round trips.
             isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
             pool_size=20,
             max_overflow=0,
             pool_timeout=_POOL_TIMEOUT_SECONDS,

@@ -8,6 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.media.library import MediaLibrary
 from stillmere_api.services import rate_limits
+from stillmere_api.services.client_address import normalize_client_address
 from stillmere_api.services.container import Services
 from stillmere_api.services.sessions import Principal
 
@@ -42,8 +43,8 @@ PrincipalDependency = Annotated[Principal, Depends(authenticate_request)]
 
 async def limit_unauthenticated_calls(request: Request, services: ServicesDependency) -> None:
     # Uvicorn takes the address from X-Forwarded-For if the proxy is in FORWARDED_ALLOW_IPS.
-    client_address = request.client.host if request.client else "unknown"
-    await services.rate_limiter.record_hit(client_address, rate_limits.UNAUTHENTICATED_CALLS)
+    subject = normalize_client_address(request.client.host if request.client else "unknown")
+    await services.rate_limiter.record_hit(subject, rate_limits.UNAUTHENTICATED_CALLS)
 
 
 async def limit_ai_calls(principal: PrincipalDependency, services: ServicesDependency) -> None:

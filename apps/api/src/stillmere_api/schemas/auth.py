@@ -6,8 +6,16 @@ from pydantic import AfterValidator, EmailStr, Field
 from stillmere_api.schemas.base import ApiModel
 from stillmere_api.schemas.common import TrimmedText
 
+
+def _reject_encoded_word(email: str) -> str:
+    # A mail header would decode it (RFC 2047), and so name another recipient.
+    if "=?" in email:
+        raise ValueError("email must not contain '=?'")
+    return email
+
+
 # EmailStr strips surrounding whitespace, but lowercases only the domain.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(_reject_encoded_word)]
 Password = Annotated[str, Field(min_length=8, max_length=128, repr=False)]
 VerificationCode = Annotated[TrimmedText, Field(pattern=r"^[0-9]{6}$", repr=False)]
 

@@ -6,9 +6,14 @@ from stillmere_api.db import user_sessions, users
 from stillmere_api.db.database import Database
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.schemas.auth import AuthSession
-from stillmere_api.services import mail_templates
 from stillmere_api.services.codes import CodeService
 from stillmere_api.services.hashing import PasswordHasher
+from stillmere_api.services.mail_templates import (
+    ALREADY_REGISTERED,
+    NOT_REGISTERED,
+    PASSWORD_RESET_CODE,
+    SIGN_UP_CODE,
+)
 from stillmere_api.services.rate_limits import SIGN_IN_FAILURES, RateLimiter
 from stillmere_api.services.sessions import Principal, SessionService
 
@@ -22,12 +27,9 @@ class AccountService:
     hasher: PasswordHasher
 
     async def sign_up(self, email: str, password: str) -> None:
-        # Hashed before the branch, so that both branches take equally long.
         password_hash = await self.hasher.hash_password(password)
-        if await self._find_credentials(email):
-            await self.codes.send_notice(email, "sign_up", mail_templates.ALREADY_REGISTERED)
-        else:
-            await self.codes.send_code(email, "sign_up", mail_templates.SIGN_UP_CODE, password_hash)
+        template = ALREADY_REGISTERED if await self._find_credentials(email) else SIGN_UP_CODE
+        await self.codes.send_code(email, "sign_up", template, password_hash)
 
     async def verify_sign_up(self, email: str, password: str, code: str) -> AuthSession:
         stored_code = await self.codes.verify_code(email, "sign_up", code)
@@ -51,10 +53,8 @@ class AccountService:
             return await self.sessions.create_session(connection, credentials.user_id, email)
 
     async def request_password_reset(self, email: str) -> None:
-        if await self._find_credentials(email):
-            await self.codes.send_code(email, "password_reset", mail_templates.PASSWORD_RESET_CODE)
-        else:
-            await self.codes.send_notice(email, "password_reset", mail_templates.NOT_REGISTERED)
+        template = PASSWORD_RESET_CODE if await self._find_credentials(email) else NOT_REGISTERED
+        await self.codes.send_code(email, "password_reset", template)
 
     async def confirm_password_reset(self, email: str, password: str, code: str) -> AuthSession:
         stored_code = await self.codes.verify_code(email, "password_reset", code)

@@ -40,7 +40,11 @@ class CodeService:
         template: MailTemplate,
         password_hash: str | None = None,
     ) -> None:
-        """The code is stored after delivery, so a failed delivery leaves the previous one valid."""
+        """The code is stored after delivery, so a failed delivery leaves the previous one valid.
+
+        It is stored even if `template` omits it. Otherwise the duration of this call and of
+        `verify_code` would reveal whether `email` is registered.
+        """
         code = f"{secrets.randbelow(1_000_000):06d}"
         mail = Mail(email, template.subject, template.body.format(code=code))
         await self._send_mail(mail, purpose)
@@ -48,10 +52,6 @@ class CodeService:
         stored_code = StoredCode(email, purpose, code_hash, password_hash)
         async with self.database.open_connection() as connection:
             await pending_codes.replace_code(connection, stored_code, self.clock() + _CODE_LIFETIME)
-
-    async def send_notice(self, email: str, purpose: CodePurpose, template: MailTemplate) -> None:
-        """Mail why there is no code. Limits and failures are identical to those of `send_code`."""
-        await self._send_mail(Mail(email, template.subject, template.body), purpose)
 
     async def verify_code(self, email: str, purpose: CodePurpose, code: str) -> StoredCode:
         async with self.database.open_connection() as connection:

@@ -40,16 +40,15 @@ class RateLimiter:
         now = self.clock()
         limit_by_key = {self._build_key(subject, limit): limit for limit in limits}
         expiry_by_key = {key: now + limit.window for key, limit in limit_by_key.items()}
-        async with self.database.open_connection() as connection:
+        async with self.database.begin_transaction() as connection:
             counters = await rate_limit_counters.increment_counters(connection, expiry_by_key, now)
-        retry_times = [
-            counter.expires_at
-            for key, counter in counters.items()
-            if counter.hit_count > limit_by_key[key].max_hits
-        ]
-        if retry_times:
-            await self.revert_hit(subject, *limits)
-            raise self._build_error(max(retry_times))
+            retry_times = [
+                counter.expires_at
+                for key, counter in counters.items()
+                if counter.hit_count > limit_by_key[key].max_hits
+            ]
+            if retry_times:
+                raise self._build_error(max(retry_times))
 
     async def revert_hit(self, subject: str, *limits: RateLimit) -> None:
         async with self.database.open_connection() as connection:
