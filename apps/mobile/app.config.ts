@@ -2,7 +2,8 @@ import type { ExpoConfig } from "expo/config";
 
 const NIGHT_COLOR = "#131233";
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
 function getFirebasePlugins(): NonNullable<ExpoConfig["plugins"]> {
   // The Firebase plugins throw without a configuration file. The library then installs its SDK
@@ -15,6 +16,7 @@ function getFirebasePlugins(): NonNullable<ExpoConfig["plugins"]> {
     // not write.
     ["@react-native-firebase/app", { ios: { disableSPM: true } }],
     "@react-native-firebase/crashlytics",
+    "./plugins/withFirebaseStartup",
     [
       "expo-build-properties",
       {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { PlanEntryEditor } from "../../components/support/PlanEntryEditor";
-import { PlanQueryFallback } from "../../components/support/PlanQueryFallback";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { planEntryKindSchema } from "../../domain/support/supportPlan";
 import { useSupportPlan } from "../../hooks/useSupportPlan";
 
@@ -10,7 +10,7 @@ const kindParamSchema = planEntryKindSchema.catch("warning_sign");
 export default function PlanEntryRoute(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; kind?: string }>();
   const planQuery = useSupportPlan();
-  if (!planQuery.isSuccess) return <PlanQueryFallback query={planQuery} />;
+  if (!planQuery.isSuccess) return <QueryFallbackScreen query={planQuery} />;
 
   const entry = planQuery.data.find(({ id }) => id === params.id);
   return (

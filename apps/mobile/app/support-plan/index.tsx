@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { PlanQueryFallback } from "../../components/support/PlanQueryFallback";
 import { PlanSection } from "../../components/support/PlanSection";
 import { Chip } from "../../components/ui/Chip";
 import { NavigationBar } from "../../components/ui/NavigationBar";
 import { PageHeading } from "../../components/ui/PageHeading";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { ScrollScreen } from "../../components/ui/ScrollScreen";
 import { planEntryKindSchema } from "../../domain/support/supportPlan";
 import { useOpenSupportSheet } from "../../hooks/useOverlays";
@@ -12,7 +12,7 @@ import { useSupportPlan } from "../../hooks/useSupportPlan";
 export default function SupportPlanRoute(): ReactNode {
   const planQuery = useSupportPlan();
   const openSupportSheet = useOpenSupportSheet();
-  if (!planQuery.isSuccess) return <PlanQueryFallback query={planQuery} />;
+  if (!planQuery.isSuccess) return <QueryFallbackScreen query={planQuery} />;
 
   const helpButton = <Chip icon="call" label="Get help now" onPress={openSupportSheet} />;
   return (

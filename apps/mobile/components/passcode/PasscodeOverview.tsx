@@ -14,7 +14,7 @@ const PASSCODE_FACTS = [
   {
     icon: "time",
     title: "Locks by itself",
-    detail: "When Stillmere opens, and after a minute away.",
+    detail: "On opening, and after a minute away.",
   },
   {
     icon: "eye-off",

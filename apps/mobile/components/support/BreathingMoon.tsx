@@ -13,7 +13,7 @@ import { type BreathPosition, PHASE_DURATIONS_SEC } from "../../domain/support/b
 import { useIsReduceMotionEnabled } from "../../hooks/useDevice";
 import { AppText } from "../ui/AppText";
 
-const WINDOW_HEIGHT_FRACTION = 0.36;
+const WINDOW_HEIGHT_FRACTION = 0.33;
 const REST_TRANSITION_SEC = 1;
 const STATIC_EXPANSION = 0.5;
 
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     // The outer halo passes behind the navigation bar, which keeps the moon above the hills.
-    marginTop: -52,
+    marginTop: -68,
     pointerEvents: "none",
   },
   disc: {

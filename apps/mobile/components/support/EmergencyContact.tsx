@@ -1,4 +1,6 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/tokens";
 import { createPhoneUrl } from "../../domain/support/phoneNumber";
 import { FALLBACK_EMERGENCY_NUMBER, type Region } from "../../domain/support/regions";
 import { useSupportLink } from "../../hooks/useSupportLink";
@@ -19,6 +21,7 @@ export function EmergencyContact({ region }: EmergencyContactProps): ReactNode {
         icon="call"
         label={`Call emergency services · ${phoneNumber}`}
         onPress={() => openUrl(createPhoneUrl("tel", phoneNumber))}
+        style={styles.button}
       />
       {failedUrl !== null && <LinkFallback kind="phone" address={phoneNumber} />}
       {!region?.emergencyNumber && (
@@ -30,3 +33,8 @@ export function EmergencyContact({ region }: EmergencyContactProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line at a width of 320 points.
+  button: { paddingHorizontal: SPACING.sm },
+});

@@ -30,6 +30,8 @@ export function NightScene({
             <ArtworkBackdrop
               source={ARTWORK[artwork]}
               height="100%"
+              contentPosition={{ top: "20%" }}
+              fadeStart={0.74}
               fadeColor={ARTWORK_COLORS.night}
             />
             {foreground}

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { usePreventRemove } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useDependencies } from "../../context/RuntimeContext";
@@ -8,10 +7,11 @@ import {
   type PlanEntryKind,
   type SupportPlanEntry,
 } from "../../domain/support/supportPlan";
-import { useGoBack } from "../../hooks/useBackNavigation";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useRemovePlanEntry, useSavePlanEntry } from "../../hooks/useSupportPlan";
 import { Button } from "../ui/Button";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+import { DiscardChangesSheet } from "../ui/DiscardChangesSheet";
 import { IconButton } from "../ui/IconButton";
 import { NavigationBar } from "../ui/NavigationBar";
 import { PageHeading } from "../ui/PageHeading";
@@ -27,24 +27,18 @@ interface PlanEntryEditorProps {
 
 export function PlanEntryEditor({ kind, entry }: PlanEntryEditorProps): ReactNode {
   const { haptics } = useDependencies();
-  const goBack = useGoBack();
   const saveEntry = useSavePlanEntry();
   const removeEntry = useRemovePlanEntry();
-  const [openSheet, setOpenSheet] = useState<"discard" | "remove" | null>(null);
-  const [isClosing, setIsClosing] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(planEntryFormSchema),
     defaultValues: { text: entry?.text ?? "", phoneNumber: entry?.phoneNumber ?? "" },
   });
-  const allowRemoval = usePreventRemove(formState.isDirty && !isClosing, () =>
-    setOpenSheet("discard"),
-  );
+  const discardGuard = useDiscardGuard(formState.isDirty);
 
   function closeEditor(): void {
-    setOpenSheet(null);
-    setIsClosing(true);
-    allowRemoval();
-    goBack();
+    setIsConfirmingRemoval(false);
+    discardGuard.closeScreen();
   }
 
   const submitForm = handleSubmit((values) => {
@@ -56,7 +50,7 @@ export function PlanEntryEditor({ kind, entry }: PlanEntryEditorProps): ReactNod
     <IconButton
       icon="trash-outline"
       label="Remove from my plan"
-      onPress={() => setOpenSheet("remove")}
+      onPress={() => setIsConfirmingRemoval(true)}
     />
   );
 
@@ -76,23 +70,16 @@ export function PlanEntryEditor({ kind, entry }: PlanEntryEditorProps): ReactNod
         description={PLAN_SECTIONS[kind].prompt}
       />
       <PlanEntryFields kind={kind} control={control} />
-      <ConfirmationSheet
-        isOpen={openSheet === "discard"}
-        title="Discard your changes?"
-        message="What you just wrote hasn't been saved."
-        confirmLabel="Discard"
-        onConfirm={closeEditor}
-        onClose={() => setOpenSheet(null)}
-      />
+      <DiscardChangesSheet guard={discardGuard} />
       {entry && (
         <ConfirmationSheet
-          isOpen={openSheet === "remove"}
+          isOpen={isConfirmingRemoval}
           title="Remove this from your plan?"
           message={`“${entry.text}” will be deleted from this phone.`}
           confirmLabel="Remove"
           isBusy={removeEntry.isPending}
           onConfirm={() => removeEntry.mutate(entry.id, { onSuccess: closeEditor })}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
     </ScrollScreen>

@@ -9,8 +9,8 @@ import { Badge } from "../ui/Badge";
 import { EmptyState } from "../ui/EmptyState";
 import { NavigationBar } from "../ui/NavigationBar";
 import { Screen } from "../ui/Screen";
+import { SearchField } from "../ui/SearchField";
 import { SelectableCard } from "../ui/SelectableCard";
-import { TextField } from "../ui/TextField";
 
 interface RegionPickerProps {
   onClose: () => void;
@@ -38,14 +38,7 @@ export function RegionPicker({ onClose }: RegionPickerProps): ReactNode {
     <Screen>
       <NavigationBar title="Where are you now?" onDismiss={onClose} />
       <View style={styles.search}>
-        <TextField
-          label="Country or region"
-          placeholder="Search"
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
+        <SearchField label="Country or region" query={query} onChangeQuery={setQuery} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <FlatList
