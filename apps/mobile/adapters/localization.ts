@@ -9,6 +9,6 @@ export const deviceLocalization: Localization = {
   getLocale() {
     const [{ languageTag, regionCode }] = getLocales();
     const [{ uses24hourClock }] = getCalendars();
-    return { languageTag, regionCode, uses24HourClock: uses24hourClock ?? true };
+    return { languageTag, regionCode, uses24HourClock: uses24hourClock };
   },
 };

@@ -1,7 +1,8 @@
 export interface DeviceLocale {
   languageTag: string;
   regionCode: string | null;
-  uses24HourClock: boolean;
+  /** Null when the device has no such setting. The language then decides. */
+  uses24HourClock: boolean | null;
 }
 
 const DATE_STYLES = {
@@ -24,10 +25,11 @@ export function formatDate(
 }
 
 export function formatClockTime(date: Date, locale: DeviceLocale): string {
+  const hourCycle = locale.uses24HourClock ? "h23" : "h12";
   return date.toLocaleTimeString(locale.languageTag, {
     hour: "numeric",
     minute: "2-digit",
-    hourCycle: locale.uses24HourClock ? "h23" : "h12",
+    hourCycle: locale.uses24HourClock === null ? undefined : hourCycle,
   });
 }
 

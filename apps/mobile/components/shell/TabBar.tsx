@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -48,6 +49,11 @@ export function TabBar({
       onLayout={(event) => setTabBarHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
     >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
       <MiniPlayer />
       <View
         role="tablist"
@@ -95,12 +101,14 @@ export function TabBar({
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    left: SCREEN_PADDING,
-    right: SCREEN_PADDING,
+    left: 0,
+    right: 0,
     bottom: 0,
     gap: SPACING.sm,
+    paddingHorizontal: SCREEN_PADDING,
     pointerEvents: "box-none",
   },
+  fade: { position: "absolute", inset: 0, pointerEvents: "none" },
   bar: {
     minHeight: SIZES.tabBarHeight,
     flexDirection: "row",
