@@ -1,23 +1,77 @@
 import ruleSet from "@stillmere/shared/crisisRules.json";
 
-import { compilePattern } from "./crisisPatterns";
+import { findSpans, type IndexedText, listIndexes } from "./crisisMatcher";
+import { SENTENCE_END } from "./crisisTokens";
 
-const CUE = compilePattern(ruleSet.narration.cue, "g");
-const COUNTER_CUE = compilePattern(ruleSet.narration.counter_cue, "g");
-const END = compilePattern(ruleSet.narration.end);
-
-/** Returns the cue count minus the counter-cue count of the normalized `text`. */
-export function scoreNarration(text: string): number {
-  return (text.match(CUE) ?? []).length - (text.match(COUNTER_CUE) ?? []).length;
+interface Narration {
+  score: number;
+  /** Token indexes that the text itself attributes to a dream, as in "I dreamt that". */
+  explicitIndexes: number[];
+  /** Token indexes that are narration if `score` reaches a group's threshold. */
+  inferredIndexes: number[];
 }
 
-/**
- * Replaces the narration in the normalized `text` with a period. The narration starts at
- * index 0 if `isDreamReport`, and otherwise at the first cue.
- */
-export function removeNarration(text: string, isDreamReport: boolean): string {
-  const startIndex = isDreamReport ? 0 : Math.max(0, text.search(CUE));
-  const narrationLength = text.slice(startIndex).search(END);
-  const wakingText = narrationLength < 0 ? " " : text.slice(startIndex + narrationLength);
-  return `${text.slice(0, startIndex)} .${wakingText}`;
+const RULES = ruleSet.narration;
+
+/** Returns the distinct start indexes of the matches of `rules`, in ascending order. */
+function findStarts(text: IndexedText, ...rules: { pattern: string }[]): number[] {
+  const spans = rules.flatMap((rule) => findSpans(text, rule.pattern));
+  return [...new Set(spans.map(([start]) => start))].sort((left, right) => left - right);
+}
+
+function findExplicitIndexes(
+  tokens: string[],
+  starts: number[],
+  ends: number[],
+): number[] {
+  const endIndexes = new Set(ends);
+  const indexes = new Set<number>();
+  for (const start of starts) {
+    let index = start + 1;
+    while (
+      tokens[index] !== SENTENCE_END &&
+      !endIndexes.has(index) &&
+      !indexes.has(index)
+    ) {
+      indexes.add(index);
+      index += 1;
+    }
+  }
+  return [...indexes];
+}
+
+/** Returns `indexes` without those of the sentences that match the `aside` rule. */
+function removeAsides(text: IndexedText, indexes: number[]): number[] {
+  let sentenceCount = 0;
+  const sentenceNumbers = text.tokens.map((token) => {
+    if (token === SENTENCE_END) sentenceCount += 1;
+    return sentenceCount;
+  });
+  const starts = findStarts(text, RULES.aside);
+  const asideNumbers = new Set(starts.map((start) => sentenceNumbers[start]));
+  return indexes.filter((index) => !asideNumbers.has(sentenceNumbers[index]));
+}
+
+function sumWeights(cues: { weight: number }[]): number {
+  return cues.reduce((sum, cue) => sum + cue.weight, 0);
+}
+
+export function findNarration(text: IndexedText, isDreamReport: boolean): Narration {
+  const starts = findStarts(text, RULES.start);
+  const ends = findStarts(text, ...RULES.ends);
+  const cues = RULES.cues.flatMap((cue) =>
+    findStarts(text, cue).map((index) => ({ index, weight: cue.weight })),
+  );
+  const score = sumWeights(cues) + (starts.length > 0 ? RULES.start.weight : 0);
+
+  let start = starts[0] ?? 0;
+  // Text that reads as narration before it names the dream is already part of the dream.
+  const precedingScore = sumWeights(cues.filter((cue) => cue.index < start));
+  if (isDreamReport || precedingScore >= RULES.start.weight) start = 0;
+  const end = ends.find((index) => index >= start) ?? text.tokens.length;
+  return {
+    score: isDreamReport ? Infinity : score,
+    explicitIndexes: findExplicitIndexes(text.tokens, starts, ends),
+    inferredIndexes: removeAsides(text, listIndexes([start, end])),
+  };
 }

@@ -1,38 +1,48 @@
+// Compiles the pattern syntax that the description of crisisRules.json defines.
 import ruleSet from "@stillmere/shared/crisisRules.json";
 
-const IGNORED_CHARACTERS = /['`*\u00ad\u00b4\u02bc\u2018\u2019\u200b]/g;
-// A run of punctuation is one token. An ellipsis is none: it does not end a sentence.
-const TOKEN = /[a-z0-9]+|[,;!?](?![,;!?])|(?<!\.)\.(?!\.)/g;
-const IGNORED_WORDS = new Set(ruleSet.ignored_words.flatMap((line) => line.split("|")));
-const SPELLINGS = new Map(
-  Object.entries(ruleSet.spellings).flatMap(([spelling, variants]) =>
-    variants.split("|").map((variant) => [variant, spelling] as const),
-  ),
-);
+export interface Slot {
+  kind: "required" | "optional" | "forbidden" | "gap";
+  phrases: Set<string>;
+  maximumCount: number;
+}
+
+const GAP_LENGTHS = new Map(Object.entries({ "..": 3, "...": 10 }));
+const MAXIMUM_REPEATS = new Map(Object.entries({ "?": 1, "*": 6 }));
 const TERMS = new Map(Object.entries(ruleSet.terms));
+const phrasesByTerm = new Map<string, string[]>();
 
-/** Returns the canonical tokens of `text`, space-delimited and enclosed in periods. */
-export function normalizeCrisisText(text: string): string {
-  const foldedText = text.replace(IGNORED_CHARACTERS, "").normalize("NFKC").toLowerCase();
-  const tokens = (foldedText.match(TOKEN) ?? [])
-    .filter((token) => !IGNORED_WORDS.has(token))
-    .map((token) => SPELLINGS.get(token) ?? token);
-  return ` . ${tokens.join(" ")} . `;
+export function compilePattern(source: string): Slot[] {
+  return source.split(" ").map(compileSlot);
 }
 
-function expandTerms(pattern: string): string {
-  return pattern.replace(/\{([a-z_]+)\}/g, (_reference, name: string) => {
-    const alternatives = TERMS.get(name);
-    if (!alternatives) throw new Error(`crisisRules.json does not define term "${name}"`);
-    return `(${expandTerms(alternatives.join("|"))})`;
-  });
+function compileSlot(source: string): Slot {
+  const gapLength = GAP_LENGTHS.get(source);
+  if (gapLength) return { kind: "gap", phrases: new Set(), maximumCount: gapLength };
+  const alternatives = source.replace(/[!?*]/g, "").split("/");
+  const phrases = new Set(alternatives.flatMap(expandAlternative));
+  const maximumCount = MAXIMUM_REPEATS.get(source.slice(-1));
+  if (maximumCount) return { kind: "optional", phrases, maximumCount };
+  const kind = source.startsWith("!") ? "forbidden" : "required";
+  return { kind, phrases, maximumCount: 1 };
 }
 
-/** Compiles `pattern` to match whole tokens of normalized text, without captures. */
-export function compilePattern(pattern: string, flags?: "g"): RegExp {
-  return new RegExp(` (${expandTerms(pattern)})(?= )`.replace(/\((?!\?)/g, "(?:"), flags);
+function expandAlternative(alternative: string): string[] {
+  if (!alternative.startsWith("{")) return [alternative.replaceAll("_", " ")];
+  const name = alternative.slice(1, -1);
+  const phrases = phrasesByTerm.get(name) ?? TERMS.get(name)?.flatMap(expandEntry);
+  if (!phrases) throw new Error(`crisisRules.json does not define term "${name}"`);
+  phrasesByTerm.set(name, phrases);
+  return phrases;
 }
 
-export function parseKeywords(keywords: string): string[] {
-  return expandTerms(keywords).match(/\w+/g) ?? [];
+function expandEntry(entry: string): string[] {
+  let prefixes = [""];
+  for (const { kind, phrases } of compilePattern(entry)) {
+    const choices = kind === "optional" ? [...phrases, ""] : [...phrases];
+    prefixes = prefixes.flatMap((prefix) =>
+      choices.map((choice) => `${prefix} ${choice}`.trim()),
+    );
+  }
+  return prefixes;
 }

@@ -1,24 +1,63 @@
 """Separates dream narration from statements about waking life."""
 
-from stillmere_api.moderation.rule_set import RULE_SET, compile_pattern
+import math
+from dataclasses import dataclass
+from itertools import accumulate
 
-_CUE = compile_pattern(RULE_SET.narration.cue)
-_COUNTER_CUE = compile_pattern(RULE_SET.narration.counter_cue)
-_END = compile_pattern(RULE_SET.narration.end)
+from stillmere_api.moderation.matcher import IndexedText
+from stillmere_api.moderation.rule_set import RULE_SET, Rule
+from stillmere_api.moderation.tokens import SENTENCE_END
+
+_RULES = RULE_SET.narration
 
 
-def score_narration(text: str) -> int:
-    """Return the cue count minus the counter-cue count of the normalized `text`."""
-    return len(_CUE.findall(text)) - len(_COUNTER_CUE.findall(text))
+@dataclass(frozen=True)
+class Narration:
+    score: float
+    # Token indexes that the text itself attributes to a dream, as in "I dreamt that ...".
+    explicit_indexes: set[int]
+    # Token indexes that are narration if `score` reaches a group's threshold.
+    inferred_indexes: set[int]
 
 
-def remove_narration(text: str, *, is_dream_report: bool) -> str:
-    """Replace the narration in the normalized `text` with a period.
+def _find_starts(text: IndexedText, *rules: Rule) -> set[int]:
+    return {start for rule in rules for start, _ in text.find_spans(rule.pattern)}
 
-    The narration starts at index 0 if `is_dream_report`, and otherwise at the first cue.
-    """
-    cue = None if is_dream_report else _CUE.search(text)
-    start_index = cue.start() if cue else 0
-    end = _END.search(text, start_index)
-    waking_text = text[end.start() :] if end else " "
-    return f"{text[:start_index]} .{waking_text}"
+
+def _find_explicit_indexes(tokens: list[str], starts: set[int], ends: set[int]) -> set[int]:
+    indexes: set[int] = set()
+    for start in starts:
+        index = start + 1
+        while tokens[index] != SENTENCE_END and index not in ends and index not in indexes:
+            indexes.add(index)
+            index += 1
+    return indexes
+
+
+def _find_aside_indexes(text: IndexedText) -> set[int]:
+    """Return the token indexes of the sentences that match the `aside` rule."""
+    starts = _find_starts(text, _RULES.aside)
+    if not starts:
+        return set()
+    sentence_numbers = list(accumulate(int(token == SENTENCE_END) for token in text.tokens))
+    aside_numbers = {sentence_numbers[start] for start in starts}
+    return {index for index, number in enumerate(sentence_numbers) if number in aside_numbers}
+
+
+def find_narration(text: IndexedText, *, is_dream_report: bool) -> Narration:
+    starts = _find_starts(text, _RULES.start)
+    ends = _find_starts(text, *_RULES.ends)
+    cues = [(index, cue.weight) for cue in _RULES.cues for index in _find_starts(text, cue)]
+    score = sum(weight for _, weight in cues) + (_RULES.start.weight if starts else 0)
+
+    start = min(starts, default=0)
+    # Text that reads as narration before it names the dream is already part of the dream.
+    preceding_score = sum(weight for index, weight in cues if index < start)
+    if is_dream_report or preceding_score >= _RULES.start.weight:
+        start = 0
+    end = min((index for index in ends if index >= start), default=len(text.tokens))
+    return Narration(
+        score=math.inf if is_dream_report else score,
+        explicit_indexes=_find_explicit_indexes(text.tokens, starts, ends),
+        inferred_indexes=set(range(start, end)) - _find_aside_indexes(text),
+    )

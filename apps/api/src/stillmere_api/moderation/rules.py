@@ -3,100 +3,36 @@
 The app's domain/crisisRules.ts implements the same algorithm. Change both together.
 """
 
-import math
-from functools import cached_property
-
-from stillmere_api.moderation.narration import remove_narration, score_narration
-from stillmere_api.moderation.rule_set import (
-    RULE_SET,
-    CrisisCategory,
-    CrisisGroup,
-    Rule,
-    compile_pattern,
-    normalize_text,
-    parse_keywords,
-)
+from stillmere_api.moderation.matcher import IndexedText
+from stillmere_api.moderation.narration import find_narration
+from stillmere_api.moderation.rule_set import RULE_SET, CrisisCategory, CrisisGroup, Rule
+from stillmere_api.moderation.tokens import SENTENCE_END
 
 __all__ = ["CrisisCategory", "detect_crisis"]
 
-# Characters searched on each side of a rule's keywords; longer than any realistic match.
-_KEYWORD_MARGIN = 150
+
+def _find_excluded_indexes(text: IndexedText) -> set[int]:
+    rules = [rule for group in RULE_SET.exclusions for rule in group.rules]
+    spans = [span for rule in rules for span in text.find_spans(rule.pattern)]
+    return {index for span in spans for index in range(*span)}
 
 
-def _slice_around_keywords(text: str, keywords: set[str]) -> str:
-    indexes = [
-        index
-        for keyword in keywords
-        for index in (text.find(f" {keyword} "), text.rfind(f" {keyword} "))
-        if index >= 0
-    ]
-    if not indexes:
-        return ""
-    return text[max(0, min(indexes) - _KEYWORD_MARGIN) : max(indexes) + _KEYWORD_MARGIN]
-
-
-class _CompiledRule:
-    def __init__(self, rule: Rule) -> None:
-        self.keywords = parse_keywords(rule.keywords)
-        self.pattern = compile_pattern(rule.pattern)
-
-    def is_candidate(self, tokens: set[str]) -> bool:
-        return not self.keywords or not tokens.isdisjoint(self.keywords)
-
-    def matches_text(self, text: str, tokens: set[str]) -> bool:
-        if self.keywords:
-            text = _slice_around_keywords(text, self.keywords & tokens)
-        return self.pattern.search(text) is not None
-
-
-class _CompiledGroup:
-    def __init__(self, group: CrisisGroup) -> None:
-        self.category = group.category
-        self.minimum_matches = group.minimum_matches
-        self.narration_threshold = group.narration_threshold
-        self.rules = [_CompiledRule(rule) for rule in group.rules]
-        self.unless = compile_pattern(group.unless) if group.unless else None
-
-    def matches_text(self, text: str, tokens: set[str]) -> bool:
-        candidates = [rule for rule in self.rules if rule.is_candidate(tokens)]
-        if sum(rule.matches_text(text, tokens) for rule in candidates) < self.minimum_matches:
-            return False
-        return self.unless is None or not self.unless.search(text)
-
-
-_EXCLUSIONS = [_CompiledRule(rule) for group in RULE_SET.exclusions for rule in group.rules]
-_GROUPS = [_CompiledGroup(group) for group in RULE_SET.groups]
-
-
-class _AnalyzedText:
-    def __init__(self, text: str, *, is_dream_report: bool) -> None:
-        self.is_dream_report = is_dream_report
-        self.full_text = normalize_text(text)
-        self.tokens = set(self.full_text.split())
-        self.narration_score = math.inf if is_dream_report else score_narration(self.full_text)
-
-    def select_text(self, narration_threshold: int | None) -> str:
-        if narration_threshold is None:
-            return self.full_text
-        if self.narration_score >= narration_threshold:
-            return self._waking_text
-        return self._masked_text
-
-    @cached_property
-    def _masked_text(self) -> str:
-        return self._mask_exclusions(self.full_text)
-
-    @cached_property
-    def _waking_text(self) -> str:
-        return self._mask_exclusions(
-            remove_narration(self.full_text, is_dream_report=self.is_dream_report)
+def _matches_rule(rule: Rule, text: IndexedText, skipped_indexes: set[int]) -> bool:
+    # A period also belongs to the adjacent sentence, so it is never skipped.
+    return any(
+        all(
+            index not in skipped_indexes or text.tokens[index] == SENTENCE_END
+            for index in range(*span)
         )
+        for span in text.find_spans(rule.pattern)
+    )
 
-    def _mask_exclusions(self, text: str) -> str:
-        for exclusion in _EXCLUSIONS:
-            if exclusion.is_candidate(self.tokens):
-                text = exclusion.pattern.sub(" #", text)
-        return text
+
+def _matches_group(group: CrisisGroup, text: IndexedText, skipped_indexes: set[int]) -> bool:
+    match_count = sum(_matches_rule(rule, text, skipped_indexes) for rule in group.rules)
+    if match_count < group.minimum_matches:
+        return False
+    return group.unless is None or not text.find_spans(group.unless)
 
 
 def detect_crisis(text: str, *, is_dream_report: bool = False) -> CrisisCategory | None:
@@ -105,8 +41,17 @@ def detect_crisis(text: str, *, is_dream_report: bool = False) -> CrisisCategory
     Dream narration alone does not match. `is_dream_report` states that `text` is a dream
     journal entry; without it, narration is inferred from `text`.
     """
-    analyzed = _AnalyzedText(text, is_dream_report=is_dream_report)
-    for group in _GROUPS:
-        if group.matches_text(analyzed.select_text(group.narration_threshold), analyzed.tokens):
+    indexed_text = IndexedText(text)
+    narration = find_narration(indexed_text, is_dream_report=is_dream_report)
+    excluded_indexes = _find_excluded_indexes(indexed_text) | narration.explicit_indexes
+    excluded_or_narrated_indexes = excluded_indexes | narration.inferred_indexes
+
+    def select_skipped_indexes(threshold: int | None) -> set[int]:
+        if threshold is None:
+            return set()
+        return excluded_or_narrated_indexes if narration.score >= threshold else excluded_indexes
+
+    for group in RULE_SET.groups:
+        if _matches_group(group, indexed_text, select_skipped_indexes(group.narration_threshold)):
             return group.category
     return None
