@@ -66,7 +66,7 @@ export default function DownloadsRoute(): ReactNode {
         <EmptyState
           artwork="waves"
           title="No downloads yet"
-          message="Once you're connected, you can save sessions here."
+          message="Connect to save your first session."
           action={{
             label: "Take a breath",
             icon: "leaf",

@@ -21,9 +21,7 @@ export default function MeditateRoute(): ReactNode {
     <Screen>
       <TabHeader
         title="Meditate"
-        subtitle={
-          showsOnlyFavorites ? "Your favourites" : "Guided sessions and soundscapes"
-        }
+        subtitle={showsOnlyFavorites ? "Your favourites" : "Sessions and soundscapes"}
         actions={
           <>
             <IconButton

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
 import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
 import { describeError, isTokenRejection } from "../../domain/requestError";
 import { useCatalogue } from "../../hooks/useCatalogue";
 import { useIsOnline } from "../../hooks/useDevice";
@@ -16,7 +16,7 @@ export function CatalogueErrorState(): ReactNode {
       <EmptyState
         artwork="waves"
         title="Connect to play"
-        message="The library appears once you're online. Until then, you can take a few slow breaths."
+        message="The library appears once you're online."
         action={{
           label: "Take a breath",
           icon: "leaf",

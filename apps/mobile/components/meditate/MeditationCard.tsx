@@ -27,13 +27,16 @@ interface CoverBadge {
   isVisible: boolean;
 }
 
-function getStatusLabel(
+function listDetails(
   meditation: Meditation,
   availability: Availability,
   isDownloaded: boolean,
-): string {
-  if (availability === "offline") return "Connect to play";
-  return isDownloaded ? "Downloaded" : CATEGORY_LABELS[meditation.category];
+): string[] {
+  if (availability === "offline") return ["Connect to play"];
+  return [
+    formatLength(meditation),
+    isDownloaded ? "Downloaded" : CATEGORY_LABELS[meditation.category],
+  ];
 }
 
 export function MeditationCard({
@@ -45,10 +48,7 @@ export function MeditationCard({
   const phase = usePlaybackPhase(meditation.id);
   const openMeditation = useOpenMeditation(meditation);
 
-  const details = [
-    formatLength(meditation),
-    getStatusLabel(meditation, availability, isDownloaded),
-  ];
+  const details = listDetails(meditation, availability, isDownloaded);
   const badges: CoverBadge[] = [
     { icon: "volume-medium", label: "Playing", isVisible: phase === "playing" },
     { icon: "heart", label: "Favourite", isVisible: isFavorite },

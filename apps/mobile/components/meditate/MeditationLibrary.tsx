@@ -1,6 +1,7 @@
 import type { MeditationCategory } from "@stillmere/shared/schemas";
 import type { ReactNode } from "react";
-import { useCatalogue } from "../../hooks/useCatalogue";
+import { sortForLibrary } from "../../domain/meditate/meditation";
+import { useCatalogue, usePlaybackConditions } from "../../hooks/useCatalogue";
 import { useFavoriteIds } from "../../hooks/useFavorites";
 import { TabScrollView } from "../shell/TabScrollView";
 import { EmptyState } from "../ui/EmptyState";
@@ -9,7 +10,7 @@ import { MeditationGrid, MeditationGridSkeleton } from "./MeditationGrid";
 
 const NO_FAVORITES = {
   title: "No favourites here yet",
-  message: "Tap the heart on any session to keep it close.",
+  message: "Tap the heart on any session.",
 };
 
 const NO_MEDITATIONS = {
@@ -30,10 +31,9 @@ export function MeditationLibrary({
 }: MeditationLibraryProps): ReactNode {
   const catalogue = useCatalogue();
   const favoriteIds = useFavoriteIds();
-  const meditations = catalogue.meditations
+  const meditations = sortForLibrary(catalogue.meditations, usePlaybackConditions())
     .filter((meditation) => !category || meditation.category === category)
-    .filter(({ id }) => !showsOnlyFavorites || favoriteIds.includes(id))
-    .sort((first, second) => Number(first.premium) - Number(second.premium));
+    .filter(({ id }) => !showsOnlyFavorites || favoriteIds.includes(id));
 
   if (catalogue.status === "pending") return <MeditationGridSkeleton />;
   if (meditations.length > 0) {

@@ -40,7 +40,7 @@ export function SuggestionCard(): ReactNode {
     <ActionCard
       overline={overline}
       title="Breathe"
-      details={["A few slow breaths", "Works offline"]}
+      details={["No connection needed"]}
       icon="leaf"
       onPress={() => router.push("/breathe")}
       style={styles.card}

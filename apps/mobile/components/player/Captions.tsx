@@ -5,8 +5,8 @@ import { showsCaptionsSetting } from "../../domain/meditate/captions";
 import { useCaptionText } from "../../hooks/usePlayback";
 import { useSetting } from "../../hooks/useSetting";
 import { AppText } from "../ui/AppText";
-import { FadeIn } from "../ui/FadeIn";
 import { ChipGroup } from "../ui/Chip";
+import { FadeIn } from "../ui/FadeIn";
 import { PlayerChip } from "./PlayerChip";
 import { getScrimColor, PANEL_SCRIM_OPACITY } from "./scrim";
 

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   // Keeps a translucent button legible on a light cover.
-  buttonBase: { borderRadius: RADIUS.pill, backgroundColor: getScrimColor(0.66) },
+  buttonBase: { borderRadius: RADIUS.pill, backgroundColor: getScrimColor(0.68) },
   leading: { marginRight: "auto" },
 });

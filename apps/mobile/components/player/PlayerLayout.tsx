@@ -1,13 +1,16 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ARTWORK } from "../../constants/artwork";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { useArtworkUri } from "../../hooks/useCatalogue";
 import { Screen } from "../ui/Screen";
 import { getScrimColor, getScrimGradient, PANEL_SCRIM_OPACITY } from "./scrim";
+
+/** The artwork ends near the top of the controls, so that they do not hide its subject. */
+const TYPICAL_PANEL_HEIGHT = 340;
 
 const STATUS_BAR_GRADIENT = getScrimGradient(0.62, 0);
 const FADE_GRADIENT = getScrimGradient(0, PANEL_SCRIM_OPACITY);
@@ -31,16 +34,18 @@ export function PlayerLayout({
   const insets = useSafeAreaInsets();
   const uri = useArtworkUri(meditationId);
   const source = uri ? { uri } : ARTWORK.homeSleep;
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.max(windowHeight - TYPICAL_PANEL_HEIGHT, windowHeight / 2);
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
 
   return (
     <Screen isFullBleed>
       <View aria-hidden style={styles.backdrop}>
-        <Image source={source} cachePolicy="memory" style={styles.artwork} />
+        <Image source={source} cachePolicy="memory" style={{ height }} />
         <Image
           source={source}
           cachePolicy="memory"
-          style={[styles.artwork, styles.mirrored]}
+          style={[{ height }, styles.mirrored]}
         />
         <LinearGradient colors={STATUS_BAR_GRADIENT} style={styles.statusBarScrim} />
       </View>
@@ -68,12 +73,11 @@ export function PlayerLayout({
 
 const styles = StyleSheet.create({
   backdrop: { position: "absolute", inset: 0, overflow: "hidden" },
-  artwork: { height: "68%" },
   // Continues the artwork's colours to the bottom edge without a seam.
   mirrored: { marginTop: -1, transform: [{ scaleY: -1 }] },
   statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0, height: "20%" },
   content: { flexGrow: 1 },
   scene: { flexGrow: 1, justifyContent: "space-between" },
-  fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: "30%" },
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: "28%" },
   panel: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ARTWORK_COLORS } from "../../constants/palettes";
 import { RADIUS, SPACING } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { FadeIn } from "../ui/FadeIn";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
-import { ARTWORK_COLORS } from "../../constants/palettes";
 
 interface PlayerNoticeProps {
   icon: IconName;

@@ -1,10 +1,10 @@
+import axios from "axios";
 import type {
   DownloadRequest,
   FileDirectory,
   FileStorage,
   StoredFile,
 } from "../../adapters/fileStorage";
-import axios from "axios";
 import { convertAxiosError } from "../../lib/apiResponse";
 
 function describeBlob(name: string, blob: Blob): StoredFile {

@@ -40,6 +40,17 @@ export function listPlayable(
   );
 }
 
+/** Puts what can be played first, then free before premium, and otherwise keeps the order. */
+export function sortForLibrary(
+  meditations: Meditation[],
+  conditions: PlaybackConditions,
+): Meditation[] {
+  const getRank = (meditation: Meditation): number =>
+    (getAvailability(meditation, conditions) === "playable" ? 0 : 2) +
+    Number(meditation.premium);
+  return [...meditations].sort((first, second) => getRank(first) - getRank(second));
+}
+
 export function formatLength(meditation: Meditation): string {
   if (isLooping(meditation)) return "Loops";
   return `${Math.max(1, Math.round(meditation.durationSec / 60))} min`;

@@ -109,6 +109,21 @@ export function applyPlayerStatus(
   };
 }
 
+export function applySeek(
+  playback: Playback,
+  positionSec: number,
+  nowMs: number,
+): Playback {
+  const status = {
+    positionSec,
+    durationSec: playback.durationSec,
+    isPlaying: playback.phase === "playing",
+    didJustFinish: false,
+    hasFailed: false,
+  };
+  return applyPlayerStatus(playback, status, nowMs);
+}
+
 /** A skip wraps around in a looping track, and stops at either end of any other. */
 export function getSkipTarget(playback: Playback, offsetSec: number): number {
   const { meditation, positionSec, durationSec } = playback;

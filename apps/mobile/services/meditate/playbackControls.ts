@@ -1,4 +1,4 @@
-import { getSkipTarget, isTrackLoaded } from "../../domain/meditate/playback";
+import { applySeek, getSkipTarget, isTrackLoaded } from "../../domain/meditate/playback";
 import {
   createSleepTimer,
   type SleepTimerMinutes,
@@ -25,7 +25,10 @@ export function stopPlayback(account: Account): void {
 }
 
 export async function seekPlayback(account: Account, positionSec: number): Promise<void> {
-  if (!isTrackLoaded(getPlayback(account)?.phase)) return;
+  const playback = getPlayback(account);
+  if (!playback || !isTrackLoaded(playback.phase)) return;
+  // Applied at once, so that the scrubber does not jump back and quick skips add up.
+  updatePlayback(account, applySeek(playback, positionSec, Date.now()));
   await account.runtime.dependencies.audioOutput.seekTo(positionSec);
 }
 

@@ -1,0 +1,105 @@
+import { openHome } from "../support/accounts";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+import {
+  AUDIO_REQUESTS,
+  expectAudioToAdvance,
+  getMeditationCard,
+  observeAudio,
+  openLibrary,
+  pressButton,
+  seekAudio,
+} from "../support/meditations";
+
+test.beforeEach(({ page }) => observeAudio(page));
+
+test("library and player", async ({ page }) => {
+  await openHome(page);
+  await captureScreen(page, "meditate-suggestion");
+  await openLibrary(page);
+  await captureScreen(page, "meditate-library");
+
+  await getMeditationCard(page, "First Light").click();
+  await expectAudioToAdvance(page);
+  await pressButton(page, "Add to favourites");
+  await page.getByRole("switch", { name: "Captions" }).click();
+  await pressButton(page, "Pause");
+  await seekAudio(page, 12);
+  await captureScreen(page, "meditate-player-guided");
+  await seekAudio(page, 299);
+  await pressButton(page, "Play");
+  await expect(page.getByText("Session complete")).toBeVisible();
+  await captureScreen(page, "meditate-player-finished");
+
+  await page.goto("/player/summer-night");
+  await expect(page.getByRole("button", { name: "Unlock" })).toBeVisible();
+  await captureScreen(page, "meditate-player-locked");
+  await pressButton(page, "Unlock");
+  await pressButton(page, /^Subscribe/);
+  await expectAudioToAdvance(page);
+  await page.getByRole("radio", { name: "15 min" }).click();
+  await seekAudio(page, 40);
+  await expect(page.getByText("Stillmere Unlimited is active.")).toBeHidden();
+  await captureScreen(page, "meditate-player-soundscape");
+
+  await pressButton(page, "Minimise");
+  await openLibrary(page);
+  await captureScreen(page, "meditate-mini-player");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await pressButton(page, /^Downloads/);
+  await captureScreen(page, "meditate-downloads");
+  await pressButton(page, "Remove all");
+  await captureScreen(page, "meditate-downloads-removal");
+});
+
+test("downloading and offline", async ({ page, context }) => {
+  await openHome(page);
+  await openLibrary(page);
+  await pressButton(page, "Show favourites");
+  await captureScreen(page, "meditate-favorites-empty");
+  await pressButton(page, "Show all sessions");
+
+  const audioRoute = Promise.withResolvers();
+  await page.route(AUDIO_REQUESTS, audioRoute.resolve);
+  await getMeditationCard(page, "Three-Minute Reset").click();
+  await captureScreen(page, "meditate-player-downloading");
+  await (await audioRoute.promise).abort();
+  await captureScreen(page, "meditate-player-failed");
+
+  await context.setOffline(true);
+  await pressButton(page, "Minimise");
+  await captureScreen(page, "meditate-library-offline");
+  await getMeditationCard(page, "Leaving the Day").click();
+  await captureScreen(page, "meditate-player-offline");
+  await pressButton(page, "See downloads");
+  await captureScreen(page, "meditate-downloads-empty");
+});
+
+test("no catalogue", async ({ page, context }) => {
+  const catalogueRoute = Promise.withResolvers();
+  await page.route("**/media/catalogue", catalogueRoute.resolve);
+  await openHome(page);
+  await openLibrary(page);
+  await captureScreen(page, "meditate-library-loading");
+  await (await catalogueRoute.promise).abort();
+  await captureScreen(page, "meditate-library-error");
+  await context.setOffline(true);
+  await captureScreen(page, "meditate-library-uncached");
+  await page.getByRole("tab", { name: "Home" }).click();
+  await captureScreen(page, "meditate-suggestion-offline");
+});
+
+test("offer and unknown link", async ({ page }) => {
+  await openHome(page);
+  await page.goto("/conversation/new");
+  await pressButton(page, "Reflect on this");
+  await page.getByRole("radio", { name: "Low" }).click();
+  await page.getByRole("textbox", { name: "Message" }).fill("Today was hard");
+  await pressButton(page, "Send");
+  await expect(page.getByText("If it would help")).toBeVisible();
+  await captureScreen(page, "meditate-offer");
+
+  await page.goto("/player/unknown");
+  await expect(page.getByText("This session isn't available")).toBeVisible();
+  await captureScreen(page, "meditate-player-unknown");
+});
