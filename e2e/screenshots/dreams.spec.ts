@@ -34,6 +34,9 @@ test("editor", async ({ page, context }) => {
   await page.getByLabel("What happened?").fill("A red door");
   await clickButton(page, "Save");
   await captureScreen(page, "dreams-editor-invalid");
+  await page.getByLabel("What happened?").fill(DESCRIPTION);
+  await page.getByLabel("Title").fill(`${LONG_TITLE} and back`);
+  await captureScreen(page, "dreams-editor-long-title");
   await clickButton(page, /^Dream date/);
   await captureScreen(page, "dreams-editor-date");
   await clickButton(page, "Done");
@@ -79,6 +82,7 @@ test("interpretation states", async ({ page }) => {
 
 test("full journal", async ({ page }) => {
   await openSignedIn(page, JOURNAL_LOGIN);
+  await page.setViewportSize({ width: 320, height: 568 });
   await scrollToText(page, "Your week");
   await captureScreen(page, "patterns-home");
   await page.getByRole("tab", { name: "Dreams" }).click();

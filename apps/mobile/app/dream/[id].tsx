@@ -2,10 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { DreamDetailView } from "../../components/dreams/DreamDetailView";
 import { MissingDream } from "../../components/dreams/MissingDream";
-import { LoadErrorState } from "../../components/ui/EmptyState";
-import { NavigationBar } from "../../components/ui/NavigationBar";
-import { ScrollScreen } from "../../components/ui/ScrollScreen";
-import { SkeletonCards } from "../../components/ui/Skeleton";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useGoBack } from "../../hooks/useBackNavigation";
 import { useDreamDetails, useRemoveDream } from "../../hooks/useDreams";
 
@@ -15,20 +12,13 @@ export default function DreamDetailScreen(): ReactNode {
   const details = useDreamDetails(id);
   const removeDream = useRemoveDream();
 
-  if (details.data) {
-    return (
-      <DreamDetailView
-        details={details.data}
-        onDelete={() => removeDream.mutate(id, { onSuccess: goBack })}
-      />
-    );
-  }
+  if (!details.isSuccess) return <QueryFallbackScreen query={details} />;
   // After a deletion the screen stays blank for the length of its closing transition.
-  if (details.isSuccess && removeDream.isIdle) return <MissingDream />;
+  if (!details.data) return removeDream.isIdle ? <MissingDream /> : null;
   return (
-    <ScrollScreen header={<NavigationBar />}>
-      {details.isPending && <SkeletonCards />}
-      {details.isError && <LoadErrorState onRetry={() => void details.refetch()} />}
-    </ScrollScreen>
+    <DreamDetailView
+      details={details.data}
+      onDelete={() => removeDream.mutate(id, { onSuccess: goBack })}
+    />
   );
 }

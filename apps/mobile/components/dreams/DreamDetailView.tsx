@@ -43,7 +43,7 @@ export function DreamDetailView({ details, onDelete }: DreamDetailViewProps): Re
         />
       }
     >
-      <DreamText dream={dream} />
+      <DreamText dream={dream} isInterpreting={details.isInterpreting} />
       <DraftBanner dreamId={dream.id} />
       {details.isInterpreting ? (
         <PendingInterpretation />

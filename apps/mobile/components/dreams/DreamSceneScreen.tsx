@@ -16,7 +16,7 @@ import { Screen } from "../ui/Screen";
 
 const SCENE_HEIGHT = 176;
 /** The space between the header and the content. The scene fades out over this scroll distance. */
-const CONTENT_OFFSET = 72;
+const CONTENT_OFFSET = 84;
 
 interface DreamSceneScreenProps {
   header: ReactNode;

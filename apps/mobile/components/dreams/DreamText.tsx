@@ -10,6 +10,8 @@ import { Badge } from "../ui/Badge";
 import { ChipGroup } from "../ui/Chip";
 import { Section } from "../ui/Section";
 
+const LONG_TITLE_LENGTH = 40;
+
 function describeWaking(emotion: DreamEntry["wakeEmotion"]): string {
   const isAdjective = emotion === "calm" || emotion === "neutral";
   return `Woke ${isAdjective ? "feeling" : "with"} ${emotion}`;
@@ -17,18 +19,26 @@ function describeWaking(emotion: DreamEntry["wakeEmotion"]): string {
 
 interface DreamTextProps {
   dream: DreamEntry;
+  /** Shown under the title, because a long description puts the skeleton out of view. */
+  isInterpreting: boolean;
 }
 
-export function DreamText({ dream }: DreamTextProps): ReactNode {
+export function DreamText({ dream, isInterpreting }: DreamTextProps): ReactNode {
   const date = formatDreamDate(dream.dreamDate, useCurrentTime(), useLocale());
+  const titleVariant = dream.title.length > LONG_TITLE_LENGTH ? "sheetTitle" : "title";
   return (
     <View style={styles.container}>
       <View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={titleVariant}>
           {dream.title}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {date} · {describeWaking(dream.wakeEmotion)}
+          {isInterpreting && (
+            <AppText variant="caption" color="primary">
+              {" · Interpreting…"}
+            </AppText>
+          )}
         </AppText>
       </View>
       <AppText selectable>{dream.description}</AppText>

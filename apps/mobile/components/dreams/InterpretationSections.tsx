@@ -23,7 +23,8 @@ export function InterpretationSections({
       <ReflectionCard icon="key" title="Symbols">
         {symbols.map(({ symbol, reflection }, index) => (
           <AppText key={index} selectable>
-            <AppText style={styles.symbol}>{symbol}.</AppText> {reflection}
+            <AppText style={styles.symbol}>{symbol.replace(/\.?$/, ".")}</AppText>{" "}
+            {reflection}
           </AppText>
         ))}
       </ReflectionCard>

@@ -26,6 +26,7 @@ export function createDreamDraftWriter(
   let pendingValues: DreamFormValues | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
+  let hasReportedFailure = false;
 
   function writeDraft(values: DreamFormValues): void {
     if (hasUnsavedContent(values, savedDream)) {
@@ -49,7 +50,10 @@ export function createDreamDraftWriter(
     try {
       writeDraft(pendingValues);
       pendingValues = null;
+      hasReportedFailure = false;
     } catch (error) {
+      if (hasReportedFailure) return;
+      hasReportedFailure = true;
       reportError(account.runtime, error);
       showToast(
         account.runtime,

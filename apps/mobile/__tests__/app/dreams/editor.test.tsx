@@ -173,6 +173,18 @@ describe("the draft", () => {
     expect(getDescriptionField()).toHaveDisplayValue("A red door");
   });
 
+  it("announces a full disk once while typing continues", async () => {
+    await writeDream("A red");
+    phone.databaseStorage.setReadOnly(true);
+
+    await advanceTime(1000);
+    await enterText("What happened?", "A red door");
+    await advanceTime(1000);
+
+    expect(screen.getByText(/^Your draft couldn't be kept/)).toBeVisible();
+    expect(phone.accessibility.announce).toHaveBeenCalledTimes(1);
+  });
+
   it("is removed by Save", async () => {
     await writeDream();
     await pressControl("Save");
