@@ -18,12 +18,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("a streamed conversation is still there after a reload", async ({ page }) => {
-  await sendMessage(page, "I keep saying yes when I mean no");
+  await sendMessage(page, LONG_MESSAGE);
   const replyText = await getFinishedReplies(page).textContent();
 
   await page.reload();
 
   await expect(getFinishedReplies(page)).toHaveText(replyText);
+  await expect(getFinishedReplies(page)).toBeInViewport({ ratio: 1 });
 });
 
 test("acceptance 2: the tenth message is answered and the next opens the limit sheet", async ({

@@ -10,7 +10,7 @@ import type {
 const END_TOLERANCE = 24;
 
 interface AutoScroll {
-  isPaused: boolean;
+  isAwayFromEnd: boolean;
   resume: () => void;
   scrollProps: Pick<
     ScrollViewProps,
@@ -31,7 +31,7 @@ export function useAutoScroll<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   isInitiallyPaused: boolean,
 ): AutoScroll {
-  const [isPaused, setIsPaused] = useState(isInitiallyPaused);
+  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const scrollState = useRef({
     isPaused: isInitiallyPaused,
     isDragging: false,
@@ -41,7 +41,7 @@ export function useAutoScroll<Item>(
 
   function setPaused(value: boolean): void {
     scrollState.current.isPaused = value;
-    setIsPaused(value);
+    setIsAwayFromEnd(value);
   }
 
   function followEnd(): void {
@@ -63,11 +63,11 @@ export function useAutoScroll<Item>(
     Object.assign(scrollState.current, { offset, contentHeight });
 
     if (distanceToEnd <= END_TOLERANCE) setPaused(false);
-    else if (hasScrolledUp) setPaused(true);
+    else if (hasScrolledUp || scrollState.current.isPaused) setPaused(true);
   }
 
   return {
-    isPaused,
+    isAwayFromEnd,
     resume() {
       setPaused(false);
       followEnd();

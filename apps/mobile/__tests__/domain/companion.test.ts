@@ -143,7 +143,8 @@ describe("timeline", () => {
   it.each([
     ["Today, 21:12", NOW],
     ["Yesterday, 23:59", new Date(2027, 0, 19, 23, 59)],
-    ["28 Dec 2026, 10:00", new Date(2026, 11, 28, 10)],
+    ["28 Dec, 10:00", new Date(2026, 11, 28, 10)],
+    ["28 Jan 2026, 10:00", new Date(2026, 0, 28, 10)],
   ])("formats a separator as %s", (expected, date) => {
     expect(formatSeparatorTime(date, NOW, LOCALE)).toBe(expected);
   });

@@ -50,9 +50,7 @@ export function ConversationIntro({
           Begin anywhere
         </AppText>
         <AppText color="textMuted" align="center" style={styles.message}>
-          {
-            "I'm an AI, here to listen and to wonder with you. There's no right way to say it."
-          }
+          {"I'm an AI, here to listen. There's no right way to say it."}
         </AppText>
         <Chip
           icon="compass-outline"
@@ -93,7 +91,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   avatar: { marginVertical: SPACING.lg },
-  message: { maxWidth: 300, marginBottom: SPACING.xs },
+  message: { maxWidth: 240, marginBottom: SPACING.xs },
   prompts: { alignItems: "flex-end", gap: SPACING.sm },
   prompt: { paddingVertical: SPACING.md, borderBottomRightRadius: RADIUS.bubbleTail },
 });

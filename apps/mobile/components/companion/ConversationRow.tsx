@@ -1,11 +1,10 @@
 import { useRouter } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { RADIUS, SPACING } from "../../constants/tokens";
-import { createStylesHook, useColors } from "../../context/PaletteContext";
+import { SPACING } from "../../constants/tokens";
 import {
   type ConversationPreview,
   getPreviewText,
@@ -14,9 +13,8 @@ import { formatLastMessageTime } from "../../domain/companion/timeline";
 import { useLocale } from "../../hooks/useDevice";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
-import { PressableScale } from "../ui/PressableScale";
+import { SwipeDeleteAction } from "./SwipeDeleteAction";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
@@ -31,8 +29,6 @@ export function ConversationRow({
   now,
   onDelete,
 }: ConversationRowProps): ReactNode {
-  const colors = useColors();
-  const styles = useStyles();
   const router = useRouter();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { id, title, origin, updatedAt } = conversation;
@@ -52,19 +48,8 @@ export function ConversationRow({
       ref={swipeableRef}
       overshootRight={false}
       containerStyle={styles.swipeable}
-      renderRightActions={() => (
-        // A screen reader uses the card's action instead.
-        <PressableScale
-          aria-hidden
-          aria-label="Delete"
-          onPress={handleDelete}
-          style={styles.deleteButton}
-        >
-          <Icon name="trash" color={colors.onPrimary} />
-          <AppText variant="badge" color="onPrimary">
-            Delete
-          </AppText>
-        </PressableScale>
+      renderRightActions={(progress) => (
+        <SwipeDeleteAction progress={progress} onPress={handleDelete} />
       )}
     >
       <PressableCard
@@ -92,18 +77,8 @@ export function ConversationRow({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   swipeable: { overflow: "visible" },
   card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
-  deleteButton: {
-    minWidth: 76,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    marginLeft: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.danger,
-  },
-}));
+});

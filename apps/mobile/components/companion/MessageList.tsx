@@ -13,6 +13,10 @@ import { MessageMenu } from "./MessageMenu";
 import { MessageRow } from "./MessageRow";
 import { TimelineMarkers } from "./TimelineMarkers";
 
+const HIGHLIGHT_SCROLL_PARAMS = { viewOffset: -64 };
+// The scroll view clamps the offset, so a last message taller than the list opens at its end.
+const END_SCROLL_PARAMS = { viewOffset: 100_000 };
+
 export interface MessageListHandle {
   scrollToEnd(): void;
 }
@@ -68,13 +72,16 @@ export function MessageList({
           </View>
         )}
         initialScrollIndex={initialIndex}
+        initialScrollIndexParams={
+          hasHighlight ? HIGHLIGHT_SCROLL_PARAMS : END_SCROLL_PARAMS
+        }
         onStartReached={onStartReached}
         onStartReachedThreshold={0.5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {autoScroll.isPaused && (
+      {autoScroll.isAwayFromEnd && (
         <FadeIn style={styles.endButton}>
           <IconButton
             icon="arrow-down"

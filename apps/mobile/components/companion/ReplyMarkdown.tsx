@@ -31,7 +31,9 @@ export function ReplyMarkdown({ text }: ReplyMarkdownProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   body: { ...TYPOGRAPHY.body, color: colors.text, gap: SPACING.sm },
   paragraph: {},
-  strong: { fontFamily: FONTS.bold },
+  // The app bundles no italic font.
+  em: { fontFamily: FONTS.bold },
+  strong: { fontFamily: FONTS.extraBold },
   heading1: HEADING_STYLE,
   heading2: HEADING_STYLE,
   heading3: HEADING_STYLE,

@@ -41,7 +41,7 @@ export function ReportSheet({ onClose }: ReportSheetProps): ReactNode {
       isOpen
       onClose={onClose}
       illustration={<IconTile icon="flag" />}
-      title="What was wrong with it?"
+      title="What was wrong?"
       message="Only the reason you choose is sent. The conversation stays on this phone."
     >
       <ChipGroup role="radiogroup" aria-label="Reason">

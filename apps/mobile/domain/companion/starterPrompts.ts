@@ -4,7 +4,7 @@ const PROMPT_COUNT = 3;
 
 const TIME_PROMPTS: Record<TimeOfDay, string[]> = {
   morning: [
-    "I woke up with something on my mind",
+    "I woke with a lot on my mind",
     "I'm not sure how I feel about today",
     "There's something I'm looking forward to",
   ],

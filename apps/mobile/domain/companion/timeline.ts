@@ -5,6 +5,7 @@ import { type DeviceLocale, formatClockTime, formatDate } from "../dateFormat";
 const SEPARATOR_GAP_MS = millisecondsInHour;
 const AI_REMINDER_INTERVAL_MS = 3 * millisecondsInHour;
 const RECENT_DAY_COUNT = 7;
+const YEAR_OMITTED_DAY_COUNT = 180;
 const RELATIVE_DAY_LABELS = ["Today", "Yesterday"];
 
 export function isTimeSeparatorDue(
@@ -24,7 +25,7 @@ export function isAiReminderDue(
   conversationTimestamp: string,
 ): boolean {
   const getIntervalIndex = (time: string): number =>
-    Math.floor(
+    Math.trunc(
       (Date.parse(time) - Date.parse(conversationTimestamp)) / AI_REMINDER_INTERVAL_MS,
     );
   return getIntervalIndex(timestamp) > getIntervalIndex(previousTimestamp);
@@ -53,6 +54,6 @@ export function getRecencyTitle(date: Date, now: Date): string {
 }
 
 function formatDay(date: Date, now: Date, locale: DeviceLocale): string {
-  const isCurrentYear = date.getFullYear() === now.getFullYear();
-  return formatDate(date, isCurrentYear ? "dayMonth" : "dayMonthYear", locale);
+  const isRecent = differenceInCalendarDays(now, date) < YEAR_OMITTED_DAY_COUNT;
+  return formatDate(date, isRecent ? "dayMonth" : "dayMonthYear", locale);
 }

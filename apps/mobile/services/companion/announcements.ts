@@ -2,7 +2,7 @@ import { convertToPlainText } from "../../domain/companion/markdown";
 import { isReplyStreaming } from "../../store/replyStore";
 import type { Account } from "../runtime";
 
-/** Has the screen reader speak each reply once, when its stream ends. Returns the unsubscriber. */
+/** Announces each reply once, when its stream ends. Returns the unsubscribe function. */
 export function subscribeToReplyAnnouncements(
   account: Account,
   conversationId: string,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { addHours } from "date-fns/addHours";
+import { FONTS } from "../../../constants/tokens";
 import {
   getLastChatRequest,
   listStoredMessages,
@@ -178,7 +179,7 @@ describe("display", () => {
   it("renders a reply's markdown", async () => {
     await renderApp(storeConversation(account, ["Hello", "Almost with the *yes*"]));
 
-    expect(screen.getByText("yes")).toHaveStyle({ fontStyle: "italic" });
+    expect(screen.getByText("yes")).toHaveStyle({ fontFamily: FONTS.bold });
   });
 
   it.each([

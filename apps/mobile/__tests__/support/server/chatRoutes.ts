@@ -5,7 +5,7 @@ import { createEmptyResponse, createErrorResponse } from "./responses";
 export const DEFAULT_REPLY = "That sounds like a lot to carry. What weighs the most?";
 
 // The API checks the last role in a validator, which the OpenAPI file cannot express.
-const chatRequestSchema = ChatRequest.strict().refine(
+const streamBodySchema = ChatRequest.strict().refine(
   ({ messages, isContinuation }) =>
     messages.at(-1)?.role === (isContinuation ? "assistant" : "user") &&
     messages.some(({ role }) => role === "user"),
@@ -70,7 +70,7 @@ export function createChatRoutes() {
 
   return {
     handlers: {
-      "POST /chat": validateBody(chatRequestSchema, ({ signal }) =>
+      "POST /chat": validateBody(streamBodySchema, ({ signal }) =>
         (queuedStreams.shift() ?? createCompleteStream()).createResponse(signal),
       ),
       "POST /chat/moderate": validateBody(ModerationRequest.strict(), () =>
