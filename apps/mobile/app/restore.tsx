@@ -11,23 +11,23 @@ import { useRestoreBackup } from "../hooks/useBackup";
 
 export default function RestoreScreen(): ReactNode {
   const goBack = useGoBack();
-  const { restore, progress } = useRestoreBackup();
+  const restore = useRestoreBackup();
 
-  if (restore.data) {
+  if (restore.result) {
     return (
       <ScrollScreen
         key="summary"
         header={<NavigationBar />}
         footer={<Button label="Done" onPress={goBack} />}
       >
-        <RestoreSummary result={restore.data} />
+        <RestoreSummary result={restore.result} />
       </ScrollScreen>
     );
   }
   return (
     <ScrollScreen
       header={<NavigationBar />}
-      footer={<RestoreControls restore={restore} progress={progress} />}
+      footer={<RestoreControls restore={restore} />}
     >
       <PageHeading
         icon="download"

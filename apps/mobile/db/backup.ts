@@ -19,7 +19,11 @@ export function createBackup(db: Database): BackupTables {
  */
 export function mergeBackup(db: Database, backup: BackupTables): MergeResult {
   // This assignment is a type error if `ROW_SCHEMAS` lacks a table or a column.
-  const rowsByTable: TableRows = backup;
+  const rowsByTable: TableRows = {
+    ...backup,
+    dreamDrafts: omitStaleDrafts(db, "dreams", backup.dreamDrafts),
+    messageDrafts: omitStaleDrafts(db, "conversations", backup.messageDrafts),
+  };
   const entries = db.transaction((transaction) =>
     TABLE_NAMES.map((name) => [
       name,
@@ -27,4 +31,21 @@ export function mergeBackup(db: Database, backup: BackupTables): MergeResult {
     ]),
   );
   return Object.fromEntries(entries) as MergeResult;
+}
+
+/** A draft has its entry's id. One that predates the saved entry would hide the newer text. */
+function omitStaleDrafts<Draft extends { id: string; updatedAt: string }>(
+  db: Database,
+  entryTableName: TableName,
+  drafts: Draft[],
+): Draft[] {
+  const table = TABLES[entryTableName];
+  const entries = db
+    .select({ id: table.id, updatedAt: table.updatedAt })
+    .from(table)
+    .all();
+  const updatedAtById = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
+  return drafts.filter(
+    ({ id, updatedAt }) => updatedAt >= (updatedAtById.get(id) ?? updatedAt),
+  );
 }

@@ -1,6 +1,6 @@
+import { fetch as fetchNetworkState } from "@react-native-community/netinfo";
 import type { Billing } from "../adapters/billing";
 import { deviceSettingsStorage } from "../adapters/keyValueStorage";
-import { deviceNetworkMonitor } from "../adapters/networkMonitor";
 import {
   createInMemoryBilling,
   type FakeBilling,
@@ -15,13 +15,12 @@ const LATENCY_MS = 300;
  * the debugger's console and for Playwright: `devBilling.setNextOutcome("cancel")`.
  */
 export function createDevBilling(): Billing {
-  let isStoreReachable = true;
-  deviceNetworkMonitor.subscribe((isOnline) => (isStoreReachable = isOnline));
-
   const devBilling = createInMemoryBilling(async () => {
     await stateLoaded;
     await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
-    if (!isStoreReachable) throw new Error("The fake store is unreachable while offline");
+    const { isConnected } = await fetchNetworkState();
+    if (isConnected === false)
+      throw new Error("The fake store is unreachable while offline");
   });
   const stateLoaded: Promise<void> = persistState(devBilling);
 

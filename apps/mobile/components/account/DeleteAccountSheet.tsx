@@ -14,7 +14,7 @@ const OFFLINE_MESSAGE = "Offline. Connect to delete your account from our server
 
 function describeFailure(error: Error): string {
   return hasErrorCode(error, "offline", "timeout", "internal_error")
-    ? "The server didn't confirm, so your writing is still here. Try again. If the account was deleted, Stillmere will finish when it next opens."
+    ? "The server didn't confirm, so your writing is still here. If the account is gone, the writing goes too when Stillmere next opens."
     : describeError(error);
 }
 

@@ -40,7 +40,7 @@ export function ExportRow(): ReactNode {
       >
         <Banner
           icon="lock-open"
-          message="The file isn't encrypted. Keep it somewhere private."
+          message="The file isn't encrypted, so keep it private."
         />
       </ConfirmationSheet>
     </>

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { BackupError, describeBackupError } from "../../domain/backup/backupError";
 import { describeError } from "../../domain/requestError";
-import type { useRestoreBackup } from "../../hooks/useBackup";
+import type { RestoreState } from "../../hooks/useBackup";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -16,14 +16,16 @@ function describeFailure(error: Error): string {
   return `${cause} Nothing was changed.`;
 }
 
-type RestoreControlsProps = ReturnType<typeof useRestoreBackup>;
+interface RestoreControlsProps {
+  restore: RestoreState;
+}
 
-export function RestoreControls({ restore, progress }: RestoreControlsProps): ReactNode {
-  if (progress !== null) {
+export function RestoreControls({ restore }: RestoreControlsProps): ReactNode {
+  if (restore.progress !== null) {
     return (
       <Card style={styles.progress}>
         <AppText variant="label">Restoring your writing…</AppText>
-        <ProgressBar label="Restoring" fraction={progress} />
+        <ProgressBar label="Restoring" fraction={restore.progress} />
       </Card>
     );
   }
@@ -34,7 +36,7 @@ export function RestoreControls({ restore, progress }: RestoreControlsProps): Re
         label="Choose a file"
         icon="folder-open"
         isBusy={restore.isPending}
-        onPress={restore.mutate}
+        onPress={restore.chooseFile}
       />
     </>
   );

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: ARTWORK_COLORS.darkText,
   },
-  artwork: { position: "absolute", inset: 0, opacity: 0.8 },
+  // Shows only the sky at any card height, so that the moon is never behind the text.
+  artwork: { position: "absolute", top: 0, left: 0, right: 0, height: "500%" },
   details: { flexGrow: 1, flexBasis: 130 },
   text: { color: ARTWORK_COLORS.lightText },
   action: {

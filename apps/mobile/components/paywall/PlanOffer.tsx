@@ -29,7 +29,7 @@ export function PlanOffer(): ReactNode {
         isDisabled={checkout.isPending}
         onPurchase={(productId) => checkout.mutate({ type: "purchase", productId })}
       />
-      <CheckoutResult checkout={checkout} />
+      {(isOnline || checkout.isError) && <CheckoutResult checkout={checkout} />}
       <View>
         <Button
           label="Restore purchases"

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { DeviceLocale } from "../../domain/dateFormat";
+import { SPACING } from "../../constants/tokens";
 import {
   formatMonthlyPrice,
   formatPlanPrice,
@@ -9,8 +9,8 @@ import {
   type Product,
   type ProductId,
 } from "../../domain/billing/product";
+import type { DeviceLocale } from "../../domain/dateFormat";
 import { useLocale } from "../../hooks/useDevice";
-import { SPACING } from "../../constants/tokens";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { SelectableCard } from "../ui/SelectableCard";

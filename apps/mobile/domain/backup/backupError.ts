@@ -18,6 +18,7 @@ const USER_MESSAGES = {
 interface RowLocation {
   tableName: BackupTableName;
   rowIndex: number;
+  fieldName: string | undefined;
 }
 
 /** A file that cannot be restored. It keeps no cause, because parse errors quote user text. */
@@ -34,5 +35,7 @@ export class BackupError extends Error {
 
 export function describeBackupError({ code, location }: BackupError): string {
   if (!location) return USER_MESSAGES[code];
-  return `Entry ${location.rowIndex + 1} under ${TABLE_LABELS[location.tableName]} is damaged.`;
+  const { tableName, rowIndex, fieldName } = location;
+  const defect = fieldName ? `has a missing or unreadable "${fieldName}"` : "is damaged";
+  return `Entry ${rowIndex + 1} under ${TABLE_LABELS[tableName]} ${defect}.`;
 }

@@ -35,8 +35,10 @@ export async function parseBackup(
     const rows = tables[tableName];
     for (const [rowIndex, row] of rows.entries()) {
       const result = ROW_SCHEMAS[tableName].safeParse(row);
-      if (!result.success)
-        throw new BackupError("content_invalid", { tableName, rowIndex });
+      if (!result.success) {
+        const fieldName = result.error.issues[0]?.path.join(".");
+        throw new BackupError("content_invalid", { tableName, rowIndex, fieldName });
+      }
       rows[rowIndex] = result.data;
       parsedCount += 1;
       if (parsedCount % PROGRESS_INTERVAL_ROWS === 0)

@@ -1,0 +1,217 @@
+import { screen } from "@testing-library/react-native";
+import { BACKUP_TABLE_NAMES } from "../../../domain/backup/backup";
+import { FIXTURE_JSON } from "../../support/backupFiles";
+import { phone, server } from "../../support/fixtures";
+import { enterText, pressControl, renderApp, setOnline } from "../../support/renderApp";
+import {
+  createErrorResponse,
+  createPendingResponse,
+} from "../../support/server/responses";
+import { createTestAccount, MEMBER, signInAccount } from "../../support/testAccount";
+
+async function openProfile() {
+  await createTestAccount();
+  return renderApp({ route: "/profile" });
+}
+
+async function restoreFile(content, overrides) {
+  phone.documentExchange.setNextFile(content, overrides);
+  await pressControl(/^Restore from a file/);
+  await pressControl("Choose a file");
+}
+
+describe("export", () => {
+  beforeEach(openProfile);
+
+  async function exportData() {
+    await pressControl(/^Export my data/);
+    await pressControl("Export");
+  }
+
+  it("shares a dated, versioned file with every table", async () => {
+    await exportData();
+
+    const [{ fileName, json }] = phone.documentExchange.sharedFiles;
+    expect(fileName).toBe("stillmere-export-2027-01-08.json");
+    expect(JSON.parse(json).version).toBe(1);
+    expect(Object.keys(JSON.parse(json).tables)).toEqual(BACKUP_TABLE_NAMES);
+  });
+
+  it("shows the date of the last export", async () => {
+    await exportData();
+
+    expect(screen.getByText("Last export 8 Jan 2027")).toBeVisible();
+  });
+
+  it("records no date when the file cannot be written", async () => {
+    phone.documentExchange.shareJsonFile.mockRejectedValueOnce(
+      new Error("No space left"),
+    );
+
+    await exportData();
+    await pressControl("Cancel");
+
+    expect(screen.getByText(/free space/)).toBeVisible();
+    expect(screen.getByText("Not exported yet")).toBeVisible();
+  });
+
+  it("removes leftover files at launch", async () => {
+    phone.documentExchange.removeTemporaryFiles.mockClear();
+
+    await renderApp();
+
+    expect(phone.documentExchange.removeTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("restore", () => {
+  it("shows the counts of what it added", async () => {
+    await openProfile();
+
+    await restoreFile(FIXTURE_JSON);
+
+    expect(screen.getByLabelText("Messages, 2 added")).toBeVisible();
+    expect(screen.getByLabelText("Dreams, 1 added")).toBeVisible();
+  });
+
+  it("updates a list that was opened before it", async () => {
+    await createTestAccount();
+    await renderApp({ route: "/dreams" });
+    await pressControl("Profile", "tab");
+
+    await restoreFile(FIXTURE_JSON);
+    await pressControl("Done");
+    await pressControl("Dreams", "tab");
+
+    expect(await screen.findByText("The red door")).toBeVisible();
+  });
+
+  it("replaces onboarding when the file has a profile", async () => {
+    await signInAccount();
+    await renderApp();
+
+    await restoreFile(FIXTURE_JSON);
+    await pressControl("Done");
+
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeSelected();
+  });
+
+  it("shows progress while it reads the file", async () => {
+    await openProfile();
+
+    await restoreFile(FIXTURE_JSON, { readBytes: createPendingResponse });
+
+    expect(screen.getByRole("progressbar", { name: "Restoring" })).toBeVisible();
+  });
+
+  it.each([
+    ["truncated", FIXTURE_JSON.slice(0, 500), {}, /cut short/],
+    ["oversized", FIXTURE_JSON, { byteCount: 2e8 }, /larger than 100 MB/],
+    [
+      "unreadable",
+      "",
+      { readBytes: () => Promise.reject(new Error("EIO")) },
+      /couldn't be opened/,
+    ],
+  ])(
+    "names the cause when the file is %s",
+    async (_defect, content, overrides, message) => {
+      await openProfile();
+
+      await restoreFile(content, overrides);
+
+      expect(screen.getByText(message)).toBeVisible();
+    },
+  );
+
+  it("sends no crash report for a refused file", async () => {
+    await openProfile();
+
+    await restoreFile("Milk, eggs");
+
+    expect(phone.crashReporter.recordError).not.toHaveBeenCalled();
+  });
+
+  it("stays ready when the user cancels the picker", async () => {
+    await openProfile();
+    await pressControl(/^Restore from a file/);
+
+    await pressControl("Choose a file");
+
+    expect(screen.getByRole("button", { name: "Choose a file" })).toBeEnabled();
+    expect(screen.queryByText(/Nothing was changed/)).toBeNull();
+  });
+});
+
+describe("delete account", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openProfile();
+    await pressControl("Delete account");
+  });
+
+  it("acceptance 11: returns to Welcome, and the old credentials no longer sign in", async () => {
+    await pressControl("Delete account");
+    expect(app.getPathname()).toBe("/welcome");
+
+    await pressControl("Sign in");
+    await enterText("Email", MEMBER.email);
+    await enterText("Password", MEMBER.password);
+    await pressControl("Sign in");
+
+    expect(await screen.findByText("That email and password don't match.")).toBeVisible();
+  });
+
+  it("says that store billing continues", () => {
+    expect(
+      screen.getByText("Store billing continues until you cancel it."),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers an export that deletes nothing", async () => {
+    await pressControl("Export my data first");
+
+    expect(phone.documentExchange.sharedFiles).toHaveLength(1);
+    expect(server.auth.hasUser(MEMBER.email)).toBe(true);
+  });
+
+  it("is unavailable offline, and says why", async () => {
+    await setOnline(false);
+
+    expect(screen.getByRole("button", { name: "Delete account" })).toBeDisabled();
+    expect(screen.getByText(/Connect to delete your account/)).toBeOnTheScreen();
+  });
+
+  it("keeps the account open when the server does not confirm", async () => {
+    server.respondOnce("DELETE /account", () =>
+      createErrorResponse(500, "internal_error"),
+    );
+
+    await pressControl("Delete account");
+
+    expect(screen.getByText(/your writing is still here/)).toBeOnTheScreen();
+    expect(app.getPathname()).toBe("/profile");
+  });
+
+  it("leads to sign-in when the token has expired", async () => {
+    server.auth.expireTokens();
+
+    await pressControl("Delete account");
+    await pressControl("Sign in again");
+
+    expect(app.getPathname()).toBe("/reauthenticate");
+  });
+});
+
+describe("legal pages", () => {
+  it.each([
+    ["/legal/terms", "Terms of use"],
+    ["/legal/privacy", "Privacy"],
+    ["/legal/notice", "Not medical care"],
+  ])("opens %s while signed out", async (route, heading) => {
+    await renderApp({ route });
+
+    expect(screen.getByRole("heading", { name: heading })).toBeVisible();
+  });
+});

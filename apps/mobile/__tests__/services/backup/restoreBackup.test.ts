@@ -1,0 +1,139 @@
+import { sql } from "drizzle-orm";
+import fc from "fast-check";
+import { createBackup } from "../../../db/backup";
+import { TABLES } from "../../../db/tables";
+import { BACKUP_MAX_BYTES } from "../../../domain/backup/backup";
+import { exportBackup } from "../../../services/backup/exportBackup";
+import { restoreBackup } from "../../../services/backup/restoreBackup";
+import {
+  createBackupJson,
+  FIXTURE_JSON,
+  FIXTURE_TABLES,
+} from "../../support/backupFiles";
+import { phone } from "../../support/fixtures";
+import { restoreJson, runWithTimers } from "../../support/restoreJson";
+import { signInAccount } from "../../support/testAccount";
+
+const [DREAM] = FIXTURE_TABLES.dreams;
+const MANY_FAVORITES = Array.from({ length: 2500 }, (_, index) => ({
+  id: `meditation-${index}`,
+  updatedAt: DREAM.updatedAt,
+}));
+
+let account;
+
+beforeEach(async () => {
+  account = await signInAccount();
+});
+
+function failWritesToLastTable() {
+  account.db.run(sql`CREATE TRIGGER fail_insert BEFORE INSERT ON support_plan_entries
+    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+}
+
+describe("round trip", () => {
+  it("restores every table of a version 1 file, under this account's id and email", async () => {
+    const profile = {
+      ...FIXTURE_TABLES.profiles[0],
+      id: account.userId,
+      email: account.email,
+    };
+
+    await restoreJson(account, FIXTURE_JSON);
+
+    expect(createBackup(account.db)).toEqual({ ...FIXTURE_TABLES, profiles: [profile] });
+  });
+
+  it("restores exactly what was exported, for any text", async () => {
+    const textArbitrary = fc.oneof(
+      fc.string({ unit: "binary", minLength: 1 }),
+      fc.constantFrom("007", "1e3", "null", "true", '["a"]', "\\u0041", "a\0b", "'; --"),
+    );
+    await restoreJson(account, FIXTURE_JSON);
+
+    await fc.assert(
+      fc.asyncProperty(textArbitrary, fc.boolean(), async (text, flagged) => {
+        const { db } = account;
+        db.update(TABLES.messages).set({ text, flagged }).run();
+        db.update(TABLES.dreams)
+          .set({ title: text, tags: [text] })
+          .run();
+        db.update(TABLES.interpretations)
+          .set({ symbols: [{ symbol: text, reflection: text }] })
+          .run();
+        const expectedTables = createBackup(db);
+
+        await runWithTimers(exportBackup(account));
+        Object.values(TABLES).forEach((table) => db.delete(table).run());
+        await restoreJson(account, phone.documentExchange.sharedFiles.at(-1).json);
+
+        expect(createBackup(db)).toEqual(expectedTables);
+      }),
+    );
+  });
+});
+
+describe("transaction", () => {
+  it("changes nothing when the last write fails", async () => {
+    failWritesToLastTable();
+
+    await expect(restoreJson(account, FIXTURE_JSON)).rejects.toMatchObject({
+      message: expect.stringMatching(/disk is full/),
+    });
+
+    expect(Object.values(createBackup(account.db)).flat()).toEqual([]);
+  });
+
+  it("keeps every write that other code makes during a restore that fails", async () => {
+    failWritesToLastTable();
+    const addFavorite = jest.fn((fraction) =>
+      account.db
+        .insert(TABLES.favorites)
+        .values({ id: `at-${fraction}`, updatedAt: DREAM.updatedAt })
+        .run(),
+    );
+
+    const restore = restoreJson(
+      account,
+      createBackupJson({ favorites: MANY_FAVORITES }),
+      addFavorite,
+    );
+
+    await expect(restore).rejects.toBeDefined();
+    expect(createBackup(account.db).favorites).toHaveLength(
+      addFavorite.mock.calls.length,
+    );
+  });
+});
+
+describe("large files", () => {
+  it("restores more rows than one batch holds", async () => {
+    await restoreJson(account, createBackupJson({ favorites: MANY_FAVORITES }));
+
+    expect(createBackup(account.db).favorites).toEqual(MANY_FAVORITES);
+  });
+
+  it("reports progress after each 1,000 rows", async () => {
+    const fractions = [];
+
+    await restoreJson(
+      account,
+      createBackupJson({ favorites: MANY_FAVORITES }),
+      (fraction) => fractions.push(fraction),
+    );
+
+    expect(fractions).toEqual([0, expect.closeTo(0.32), expect.closeTo(0.64), 0.8]);
+  });
+
+  it("releases a file over 100 MB without reading it", async () => {
+    const file = phone.documentExchange.setNextFile("", {
+      byteCount: BACKUP_MAX_BYTES + 1,
+    });
+
+    const restore = runWithTimers(restoreBackup(account, jest.fn()));
+
+    await expect(restore).rejects.toMatchObject({ code: "file_too_large" });
+    expect(file.readBytes).not.toHaveBeenCalled();
+    expect(file.release).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,65 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { openHome, registerAccount } from "../support/accounts";
+import { chooseBackupFile } from "../support/backupFiles";
+import { captureScreen } from "../support/captureScreen";
+import { API_URL } from "../support/environment";
+import { test } from "../support/fixtures";
+
+const FIXTURE_PATH = path.join(
+  __dirname,
+  "../../apps/mobile/__tests__/fixtures/export-v1.json",
+);
+
+const pressButton = (page, name) => page.getByRole("button", { name }).click();
+
+test.beforeEach(async ({ page }) => {
+  await openHome(page, await registerAccount());
+  await page.getByRole("tab", { name: "Profile" }).click();
+});
+
+test("restore", async ({ page }) => {
+  await pressButton(page, "Restore from a file");
+  await captureScreen(page, "data-restore");
+  const buffer = readFileSync(FIXTURE_PATH).subarray(0, 500);
+  await chooseBackupFile(page, {
+    name: "export.json",
+    mimeType: "application/json",
+    buffer,
+  });
+  await captureScreen(page, "data-restore-truncated");
+  await chooseBackupFile(page, FIXTURE_PATH);
+  await captureScreen(page, "data-restore-done");
+
+  await pressButton(page, "Done");
+  await pressButton(page, "Restore from a file");
+  await chooseBackupFile(page, FIXTURE_PATH);
+  await captureScreen(page, "data-restore-unchanged");
+
+  await pressButton(page, "Done");
+  await pressButton(page, "Restore from a file");
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => undefined);
+  });
+  await chooseBackupFile(page, FIXTURE_PATH);
+  await captureScreen(page, "data-restore-progress");
+});
+
+test("export and delete", async ({ page, context }) => {
+  await pressButton(page, "Export my data");
+  await captureScreen(page, "data-export");
+  await pressButton(page, /^Export$/);
+  await captureScreen(page, "data-exported");
+
+  await page.route(`${API_URL}/account`, (route) => route.abort());
+  await pressButton(page, "Delete account");
+  await captureScreen(page, "data-delete");
+  await pressButton(page, "Delete account");
+  await page
+    .getByText(/didn't confirm/)
+    .first()
+    .hover();
+  await captureScreen(page, "data-delete-unconfirmed");
+  await context.setOffline(true);
+  await captureScreen(page, "data-delete-offline");
+});
