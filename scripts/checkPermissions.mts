@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { execSync } from "node:child_process";
 import { globSync, readFileSync } from "node:fs";
+import appPackage from "../apps/mobile/package.json" with { type: "json" };
 import { APP_DIRECTORY } from "./productionExport.mts";
 
 const ALLOWED_ANDROID_PERMISSIONS = [
@@ -33,11 +34,14 @@ function readNativeConfig(): NativeConfig {
     ._internal.modResults;
 }
 
-/** Android merges each library's manifest into the app's. */
+/** Android merges the manifest of each linked library into the app's. */
 function readLibraryPermissions(): string[] {
-  return globSync("node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml").flatMap(
-    (path) => readFileSync(path, "utf8").match(/android\.permission\.\w+/g) ?? [],
-  );
+  const unlinkedPackages = appPackage.expo.autolinking.android.exclude;
+  return globSync("node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml")
+    .filter((path) => !unlinkedPackages.some((name) => path.includes(`/${name}/`)))
+    .flatMap(
+      (path) => readFileSync(path, "utf8").match(/android\.permission\.\w+/g) ?? [],
+    );
 }
 
 const { android, ios } = readNativeConfig();

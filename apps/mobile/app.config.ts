@@ -54,10 +54,7 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/logo.png", backgroundColor: NIGHT_COLOR },
-    // expo-screen-capture's DETECT_SCREEN_CAPTURE shows no prompt and must stay: without it the
-    // module throws a SecurityException at launch on Android 14 and later.
     blockedPermissions: [
-      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -72,6 +69,7 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       { image: "./assets/logo.png", imageWidth: 200, backgroundColor: NIGHT_COLOR },
     ],
+    "./plugins/withHiddenRecentsPreview",
     ...getFirebasePlugins(),
   ],
 };

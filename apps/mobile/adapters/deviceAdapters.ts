@@ -7,6 +7,7 @@ import { deviceCryptography } from "./cryptography";
 import { deviceDatabaseStorage } from "./databaseStorage";
 import { deviceDatePicker } from "./datePicker";
 import type { AppDependencies } from "./dependencies";
+import { deviceScreenPrivacy } from "./deviceScreenPrivacy";
 import { deviceDocumentExchange } from "./documentExchange";
 import { deviceFileStorage } from "./fileStorage";
 import { deviceHaptics } from "./haptics";
@@ -14,7 +15,6 @@ import { deviceSecureStorage, deviceSettingsStorage } from "./keyValueStorage";
 import { deviceLinkOpener } from "./linkOpener";
 import { deviceLocalization } from "./localization";
 import { deviceNetworkMonitor } from "./networkMonitor";
-import { deviceScreenPrivacy } from "./screenPrivacy";
 import { fullTextSearchIndex } from "./searchIndex";
 
 /** The adapters for the phone's own capabilities. The entry point adds the external services. */

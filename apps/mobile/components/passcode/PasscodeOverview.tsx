@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { useHasPasscode } from "../../hooks/usePasscode";
 import { AppText } from "../ui/AppText";
@@ -19,10 +19,7 @@ const PASSCODE_FACTS = [
   {
     icon: "eye-off",
     title: "Hides your writing",
-    detail:
-      Platform.OS === "android"
-        ? "Nothing shows in recent apps or screenshots."
-        : "Nothing shows in the app switcher.",
+    detail: "Nothing shows in the app switcher.",
   },
   {
     icon: "heart",
