@@ -1,6 +1,10 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
-import { SEARCH_SOURCES, type SearchSource } from "../db/searchSources";
+import {
+  SEARCH_RESULT_LIMIT,
+  SEARCH_SOURCES,
+  type SearchSource,
+} from "../db/searchSources";
 import type { SearchPhrase } from "../domain/search/searchQuery";
 
 export interface SearchIndex {
@@ -9,6 +13,11 @@ export interface SearchIndex {
   /** Returns a condition that selects the rows of `source` that contain every phrase. */
   createMatchCondition(db: Database, source: SearchSource, phrases: SearchPhrase[]): SQL;
 }
+
+// An index entry's rowid holds the row's time above the row's own rowid. FTS5 reads in rowid
+// order, so a query for a common word stops after the newest matches.
+const ROWID_BIT_COUNT = 24;
+const ROWID_MASK = 2 ** ROWID_BIT_COUNT - 1;
 
 /** One FTS5 table per source, kept current by triggers. */
 export const fullTextSearchIndex: SearchIndex = {
@@ -21,7 +30,9 @@ export const fullTextSearchIndex: SearchIndex = {
   createMatchCondition(_db, { table }, phrases) {
     const index = sql.identifier(`${table}_search`);
     const query = phrases.map((phrase) => `"${phrase.join(" ")}"*`).join(" ");
-    return sql`${sql.identifier(table)}.rowid IN (SELECT rowid FROM ${index} WHERE ${index} MATCH ${query})`;
+    return sql`${sql.identifier(table)}.rowid IN (
+      SELECT rowid & ${ROWID_MASK} FROM ${index} WHERE ${index} MATCH ${query}
+      ORDER BY rowid DESC LIMIT ${SEARCH_RESULT_LIMIT})`;
   },
 };
 
@@ -31,18 +42,20 @@ function isIndexed(db: Database, { table }: SearchSource): boolean {
   return db.all(sql`SELECT 1 FROM sqlite_schema WHERE name = ${triggerName}`).length > 0;
 }
 
-function buildIndex(db: Database, { table, getTextSql }: SearchSource): void {
+function buildIndex(db: Database, { table, timeColumn, getTextSql }: SearchSource): void {
   const index = `${table}_search`;
-  const addNewRow = `INSERT INTO ${index} (rowid, text) VALUES (new.rowid, ${getTextSql("new")});`;
+  const getEntrySql = (row: string): string =>
+    `(unixepoch(${row}.${timeColumn}) << ${ROWID_BIT_COUNT}) | ${row}.rowid, ${getTextSql(row)}`;
+  const addNewRow = `INSERT INTO ${index} (rowid, text) VALUES (${getEntrySql("new")});`;
   const removeOldRow = `INSERT INTO ${index} (${index}, rowid, text)
-    VALUES ('delete', old.rowid, ${getTextSql("old")});`;
+    VALUES ('delete', ${getEntrySql("old")});`;
 
   const statements = [
     `DROP TABLE IF EXISTS ${index}`,
     `CREATE VIRTUAL TABLE ${index}
       USING fts5(text, content = '', tokenize = 'unicode61 remove_diacritics 2')`,
     `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
-    `INSERT INTO ${index} (rowid, text) SELECT rowid, ${getTextSql(table)} FROM ${table}`,
+    `INSERT INTO ${index} (rowid, text) SELECT ${getEntrySql(table)} FROM ${table}`,
     `CREATE TRIGGER ${index}_insert AFTER INSERT ON ${table} BEGIN ${addNewRow} END`,
     `CREATE TRIGGER ${index}_delete AFTER DELETE ON ${table} BEGIN ${removeOldRow} END`,
     `CREATE TRIGGER ${index}_update AFTER UPDATE ON ${table}

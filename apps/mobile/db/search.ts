@@ -6,9 +6,7 @@ import type { SearchPhrase } from "../domain/search/searchQuery";
 import type { Database } from "./database";
 import { conversations, messages } from "./schema/conversations";
 import { dreams, interpretations } from "./schema/dreams";
-import { SEARCH_SOURCES } from "./searchSources";
-
-export const SEARCH_RESULT_LIMIT = 100;
+import { SEARCH_RESULT_LIMIT, SEARCH_SOURCES } from "./searchSources";
 
 export interface SearchResult {
   kind: keyof typeof SEARCH_SOURCES;

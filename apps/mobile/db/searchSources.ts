@@ -1,6 +1,10 @@
+export const SEARCH_RESULT_LIMIT = 100;
+
 /** A table that can be searched. Its SQL fragments hold no user input. */
 export interface SearchSource {
   table: string;
+  /** A timestamp or calendar date. Results are the newest matches by this column. */
+  timeColumn: string;
   /** Returns the SQL expression for the searchable text of the row named `row`. */
   getTextSql(row: string): string;
 }
@@ -14,9 +18,14 @@ function selectJsonStrings(column: string): string {
 }
 
 export const SEARCH_SOURCES = {
-  message: { table: "messages", getTextSql: (row) => `${row}.text` },
+  message: {
+    table: "messages",
+    timeColumn: "created_at",
+    getTextSql: (row) => `${row}.text`,
+  },
   dream: {
     table: "dreams",
+    timeColumn: "dream_date",
     getTextSql: (row) =>
       joinLines(
         `${row}.description`,
@@ -27,6 +36,7 @@ export const SEARCH_SOURCES = {
   },
   interpretation: {
     table: "interpretations",
+    timeColumn: "created_at",
     getTextSql: (row) =>
       joinLines(
         `${row}.waking_links`,

@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useAccount } from "../context/AccountContext";
 import { useDependencies } from "../context/RuntimeContext";
-import { SEARCH_RESULT_LIMIT, searchEntries, type SearchResult } from "../db/search";
+import { searchEntries, type SearchResult } from "../db/search";
+import { SEARCH_RESULT_LIMIT } from "../db/searchSources";
 import { parseSearchQuery, type SearchPhrase } from "../domain/search/searchQuery";
 
 export interface SearchOutcome {

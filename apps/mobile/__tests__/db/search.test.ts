@@ -78,6 +78,24 @@ describe("the FTS5 index", () => {
     fc.assert(fc.property(query, (text) => Array.isArray(findTitles(text))));
   });
 
+  it("returns the newest 100 matches when older rows were inserted last", () => {
+    const template = db.select().from(TABLES.dreams).get();
+    for (let year = 2026; year > 1900; year--) {
+      const dream = {
+        id: `${year}`,
+        title: `Zeppelin ${year}`,
+        dreamDate: `${year}-01-01`,
+      };
+      db.insert(TABLES.dreams)
+        .values({ ...template, ...dream })
+        .run();
+    }
+
+    const titles = findTitles("zeppelin");
+
+    expect([titles[0], titles.at(-1)]).toEqual(["Zeppelin 2026", "Zeppelin 1927"]);
+  });
+
   it("drops the previous text of an edited dream", () => {
     rewriteOrchardDream("Nothing but an empty field");
 
