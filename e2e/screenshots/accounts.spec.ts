@@ -47,15 +47,6 @@ test("authentication", async ({ page }) => {
 
 test.describe("with a 12-hour clock", () => {
   test.use({ locale: "en-US" });
-  // expo-localization reads `hourCycle` from options in which Chromium omits it.
-  test.beforeEach(({ page }) =>
-    page.addInitScript(() => {
-      const { resolvedOptions } = Intl.DateTimeFormat.prototype;
-      Intl.DateTimeFormat.prototype.resolvedOptions = function () {
-        return { hourCycle: "h12", ...resolvedOptions.call(this) };
-      };
-    }),
-  );
 
   test("onboarding", async ({ page }) => {
     await openSignedIn(page);
