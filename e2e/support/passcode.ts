@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-export const PASSCODE = "2580";
+const PASSCODE = "2580";
 
 export async function enterPasscode(page, passcode = PASSCODE) {
   for (const digit of passcode) {

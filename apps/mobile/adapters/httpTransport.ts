@@ -1,17 +1,14 @@
 import { type AxiosInstance, create } from "axios";
 import { fetch } from "expo/fetch";
 
-export interface StreamRequest {
+interface StreamRequest {
   method: "POST";
   headers: Record<string, string>;
   body: string;
   signal: AbortSignal;
 }
 
-export type StreamResponse = Pick<
-  Response,
-  "ok" | "status" | "headers" | "body" | "json"
->;
+type StreamResponse = Pick<Response, "ok" | "status" | "headers" | "body" | "json">;
 
 export interface HttpTransport {
   /** Makes JSON calls. Its `baseURL` is the API's address. */

@@ -47,7 +47,7 @@ export function TabBar({
   return (
     <View
       onLayout={(event) => setTabBarHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+      style={styles.container}
     >
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
@@ -59,7 +59,11 @@ export function TabBar({
         role="tablist"
         style={[
           styles.bar,
-          { backgroundColor: colors.surface, borderColor: colors.border },
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            marginBottom: Math.max(insets.bottom, SPACING.lg),
+          },
         ]}
       >
         {state.routes.map((route, index) => {

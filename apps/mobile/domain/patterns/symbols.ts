@@ -7,7 +7,7 @@ export interface DreamSymbols extends Pick<DreamEntry, "id" | "wakeEmotion"> {
 }
 
 /** Identifies a symbol without its text, so that it can be a route parameter. */
-export interface SymbolReference {
+interface SymbolReference {
   dreamId: string;
   symbolIndex: number;
 }

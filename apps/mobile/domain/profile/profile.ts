@@ -4,7 +4,7 @@ import { collapseWhitespace } from "../text";
 import { timestampSchema } from "../timestamp";
 import type { DailyRhythm } from "./dailyRhythm";
 
-export const DISPLAY_NAME_MAX_LENGTH = 40;
+const DISPLAY_NAME_MAX_LENGTH = 40;
 
 const displayNameSchema = z
   .string()
