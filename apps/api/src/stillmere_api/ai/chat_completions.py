@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import AsyncIterator, Sequence
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 from functools import cache
 from http import HTTPStatus
 
@@ -11,6 +11,7 @@ from aiohttp.http import HttpProcessingError
 from pydantic import BaseModel
 
 from stillmere_api.ai.completion_payloads import parse_choice, parse_output
+from stillmere_api.ai.completion_stream import read_text_stream
 from stillmere_api.ai.language_model import OutputT, PromptMessage, TextStream
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.settings import LanguageModelSettings
@@ -32,19 +33,12 @@ class ChatCompletionsClient:
         self._session: aiohttp.ClientSession | None = None
 
     async def stream_text(self, messages: Sequence[PromptMessage]) -> TextStream:
-        async with self._post_request(messages, **_REPLY_OPTIONS) as response:
-            async for line in response.content:
-                field, _, payload = line.partition(b":")
-                if field != b"data":
-                    continue
-                if payload.strip() == b"[DONE]":
-                    break
-                choice = parse_choice(payload)
-                if choice.message.content:
-                    yield choice.message.content
-                if choice.finish_reason == "stop":
-                    return
-        raise ApiError(ErrorCode.MODEL_INTERRUPTED)
+        async with (
+            self._post_request(messages, **_REPLY_OPTIONS) as response,
+            aclosing(read_text_stream(response)) as fragments,
+        ):
+            async for fragment in fragments:
+                yield fragment
 
     async def generate_object(
         self, messages: Sequence[PromptMessage], output_type: type[OutputT], *, temperature: float

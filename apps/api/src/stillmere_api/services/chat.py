@@ -5,7 +5,7 @@ from contextlib import aclosing
 from dataclasses import dataclass
 
 from stillmere_api.ai.companion import stream_companion_reply
-from stillmere_api.ai.language_model import LanguageModel
+from stillmere_api.ai.language_model import LanguageModel, TextStream, enforce_timeout
 from stillmere_api.errors import ApiError, ErrorCode
 from stillmere_api.logs import format_redacted_traceback
 from stillmere_api.moderation.inputs import build_chat_input
@@ -17,11 +17,7 @@ from stillmere_api.schemas.chat_events import (
     ChatDoneEvent,
     ChatErrorEvent,
 )
-from stillmere_api.services.coalescing import coalesce_text
 from stillmere_api.services.safety import SafetyService
-
-# Sending events is the largest CPU cost of a reply, and each one is a render on the phone.
-_DELTA_INTERVAL_SECONDS = 0.1
 
 logger = logging.getLogger(__name__)
 
@@ -40,15 +36,11 @@ class ChatService:
             if category:
                 yield ChatDeltaEvent(type="delta", text=get_reply_template(category))
             else:
-                reply = coalesce_text(
-                    stream_companion_reply(self.language_model, request),
-                    interval_seconds=_DELTA_INTERVAL_SECONDS,
-                    first_timeout_seconds=first_text_deadline - time.monotonic(),
-                    idle_timeout_seconds=self.timeout_seconds,
-                )
-                async with aclosing(reply):
-                    async for text in reply:
+                timeout_seconds = first_text_deadline - time.monotonic()
+                async with aclosing(stream_companion_reply(self.language_model, request)) as reply:
+                    while (text := await _read_fragment(reply, timeout_seconds)) is not None:
                         yield ChatDeltaEvent(type="delta", text=text)
+                        timeout_seconds = self.timeout_seconds
         except ApiError as error:
             logger.warning("A chat stream ended with %s", error.code)
             yield ChatErrorEvent(type="error", code=error.code)
@@ -57,3 +49,8 @@ class ChatService:
             yield ChatErrorEvent(type="error", code=ErrorCode.INTERNAL_ERROR)
         else:
             yield ChatDoneEvent(type="done", flagged=category is not None)
+
+
+async def _read_fragment(fragments: TextStream, timeout_seconds: float) -> str | None:
+    async with enforce_timeout(timeout_seconds):
+        return await anext(fragments, None)
