@@ -86,8 +86,13 @@ test("history", async ({ page }) => {
   await page.getByRole("tab", { name: "Companion" }).click();
   await captureScreen(page, "companion-list");
 
-  await swipeLeft(page, page.getByRole("button", { name: /From a dream$/ }).first());
+  await swipeLeft(page, page.getByRole("button", { name: /^I keep saying yes/ }));
   await captureScreen(page, "companion-swiped");
+
+  await pressButton(page, "Search");
+  await page.locator("input").fill("annoyance");
+  await page.getByRole("button", { name: /annoyance/ }).click();
+  await captureScreen(page, "companion-highlight");
 
   await page.goto("/conversation/unknown");
   await page.getByText("This conversation isn't here").waitFor();
