@@ -7,14 +7,11 @@ import {
   submitLogin,
 } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 
 const LONG_NAME = "Alexandra Wilhelmina Featherstonehaugh";
 const SCENE_HOURS = { morning: 8, focus: 14, unwind: 19, sleep: 23 };
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name }).click();
-}
 
 test("authentication", async ({ page }) => {
   const login = createLogin();
@@ -22,7 +19,7 @@ test("authentication", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Stillmere" })).toBeVisible();
   await captureScreen(page, "accounts-welcome");
 
-  await pressButton(page, "Create an account");
+  await clickButton(page, "Create an account");
   await captureScreen(page, "accounts-sign-up");
   await submitLogin(page, { email: "you@example", password: "short" }, "Create account");
   await captureScreen(page, "accounts-sign-up-invalid");
@@ -31,17 +28,17 @@ test("authentication", async ({ page }) => {
   await page.getByLabel("6-digit code").fill("000000");
   await expect(page.getByText("That code doesn't match.").first()).toBeVisible();
   await captureScreen(page, "accounts-code-refused");
-  await pressButton(page, "Back");
-  await pressButton(page, "Create account");
+  await clickButton(page, "Back");
+  await clickButton(page, "Create account");
   await page.getByLabel("6-digit code").fill("48");
   await captureScreen(page, "accounts-code-deferred");
 
-  await pressButton(page, "Back");
-  await pressButton(page, "Sign in");
+  await clickButton(page, "Back");
+  await clickButton(page, "Sign in");
   await page.context().setOffline(true);
   await submitLogin(page, MEMBER_LOGIN, "Sign in");
   await captureScreen(page, "accounts-sign-in-offline");
-  await pressButton(page, "Forgotten your password?");
+  await clickButton(page, "Forgotten your password?");
   await captureScreen(page, "accounts-password-reset");
 });
 
@@ -53,14 +50,14 @@ test.describe("with a 12-hour clock", () => {
     await expect(page.getByLabel("Name (optional)")).toBeVisible();
     await captureScreen(page, "accounts-onboarding-name");
 
-    await pressButton(page, "Continue");
+    await clickButton(page, "Continue");
     await page.getByRole("checkbox", { name: /^Calm/ }).click();
     await page.getByRole("checkbox", { name: /^Self/ }).click();
     await captureScreen(page, "accounts-onboarding-intentions");
 
-    await pressButton(page, "Continue");
+    await clickButton(page, "Continue");
     await captureScreen(page, "accounts-onboarding-rhythm");
-    await pressButton(page, "Begin");
+    await clickButton(page, "Begin");
     await captureScreen(page, "accounts-onboarding-consent-missing");
   });
 });
@@ -94,7 +91,7 @@ test("home", async ({ page }) => {
 
   await page.goto("/settings/name");
   await page.getByLabel("Name (optional)").fill(LONG_NAME);
-  await pressButton(page, "Save");
+  await clickButton(page, "Save");
   await page.context().setOffline(true);
   await captureScreen(page, "accounts-home-long-name-offline");
   await page.mouse.move(160, 300);
@@ -108,25 +105,25 @@ test("profile", async ({ page }) => {
   await page.getByRole("tab", { name: "Profile" }).click();
   await captureScreen(page, "accounts-profile");
 
-  await pressButton(page, /^Name/);
+  await clickButton(page, /^Name/);
   await page.getByLabel("Name (optional)").fill(LONG_NAME);
-  await pressButton(page, "Back");
+  await clickButton(page, "Back");
   await captureScreen(page, "accounts-settings-discard");
-  await pressButton(page, "Cancel");
-  await pressButton(page, "Save");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Save");
 
-  await pressButton(page, /^Wake and sleep/);
+  await clickButton(page, /^Wake and sleep/);
   await page
     .getByRole("button", { name: "Sleep an hour later" })
     .click({ clickCount: 8, delay: 50 });
   await captureScreen(page, "accounts-settings-equal-hours");
-  await pressButton(page, "Sleep an hour earlier");
-  await pressButton(page, "Save");
+  await clickButton(page, "Sleep an hour earlier");
+  await clickButton(page, "Save");
 
-  await pressButton(page, /^Appearance/);
+  await clickButton(page, /^Appearance/);
   await page.getByRole("radio", { name: "Heather" }).click();
   await captureScreen(page, "accounts-appearance");
-  await pressButton(page, "Back");
+  await clickButton(page, "Back");
   await captureScreen(page, "accounts-profile-long-name");
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);

@@ -1,8 +1,7 @@
 import { openHome } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
 
 test("paywall", async ({ page, context }) => {
   await page.clock.install();
@@ -10,13 +9,13 @@ test("paywall", async ({ page, context }) => {
   await captureScreen(page, "billing-quota");
   await page.getByRole("tab", { name: "Profile" }).click();
   await captureScreen(page, "billing-plan-free");
-  await pressButton(page, "See plans");
+  await clickButton(page, "See plans");
   await captureScreen(page, "billing-paywall");
 
   await page.evaluate(() => globalThis.devBilling.setNextOutcome("cancel"));
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, /^Subscribe/);
   await captureScreen(page, "billing-cancel");
-  await pressButton(page, "Restore purchases");
+  await clickButton(page, "Restore purchases");
   await captureScreen(page, "billing-nothing-to-restore");
 
   await context.setOffline(true);
@@ -24,21 +23,21 @@ test("paywall", async ({ page, context }) => {
   await context.setOffline(false);
 
   await page.evaluate(() => globalThis.devBilling.setNextOutcome("timeout"));
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, /^Subscribe/);
   await captureScreen(page, "billing-purchasing");
   await page.clock.fastForward("01:00");
   await captureScreen(page, "billing-timeout");
 
-  await pressButton(page, "Close");
+  await clickButton(page, "Close");
   await page.evaluate(() => globalThis.devBilling.setProducts([]));
-  await pressButton(page, "See plans");
+  await clickButton(page, "See plans");
   await captureScreen(page, "billing-no-products");
 
-  await pressButton(page, "Close");
+  await clickButton(page, "Close");
   await page.evaluate(() => {
     globalThis.devBilling.getProducts = () => new Promise(() => undefined);
   });
-  await pressButton(page, "See plans");
+  await clickButton(page, "See plans");
   await captureScreen(page, "billing-loading");
   await page.clock.fastForward("15");
   await captureScreen(page, "billing-load-error");
@@ -54,7 +53,7 @@ test("message limit", async ({ page }) => {
   });
   await page.goto("/conversation/new");
   await page.getByRole("textbox").fill("One more thought");
-  await pressButton(page, "Send");
+  await clickButton(page, "Send");
   await page.getByRole("button", { name: "See plans" }).hover();
   await captureScreen(page, "billing-message-limit");
 });
@@ -66,7 +65,7 @@ test("subscriber", async ({ page, context }) => {
   await page.goto("/paywall");
   await expect(page.getByText("You're subscribed")).toBeVisible();
   await captureScreen(page, "billing-subscribed");
-  await pressButton(page, "Continue");
+  await clickButton(page, "Continue");
   await page.getByRole("tab", { name: "Profile" }).click();
   await captureScreen(page, "billing-plan-active");
 

@@ -1,5 +1,6 @@
 import { JOURNAL_LOGIN, openHome, openSignedIn } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import {
   getFinishedReplies,
   getMessageInput,
@@ -13,21 +14,17 @@ import { test } from "../support/fixtures";
 const PARTIAL_REPLY =
   "Two things seem to **pull** at you:\n\n- the wish to be someone others can count on\n- the need for *rest*\n\nThe annoyance arrived almost with the";
 
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 test("conversation", async ({ page }) => {
   await openHome(page);
   await page.getByRole("tab", { name: "Companion" }).click();
   await captureScreen(page, "companion-empty");
-  await pressButton(page, "New conversation");
+  await clickButton(page, "New conversation");
   await captureScreen(page, "companion-new");
-  await pressButton(page, "Perspective: Balanced");
+  await clickButton(page, "Perspective: Balanced");
   await captureScreen(page, "companion-perspective");
   await page.getByRole("radio", { name: /^Jungian/ }).click();
 
-  await pressButton(page, "Reflect on this");
+  await clickButton(page, "Reflect on this");
   await page.getByRole("radio", { name: "Low", exact: true }).click();
   await sendAndAwaitReply(
     page,
@@ -37,22 +34,22 @@ test("conversation", async ({ page }) => {
 
   await getFinishedReplies(page).click();
   await captureScreen(page, "companion-message-menu");
-  await pressButton(page, "Report this reply");
+  await clickButton(page, "Report this reply");
   await page.getByRole("radio", { name: "Untrue" }).click();
   await captureScreen(page, "companion-report");
-  await pressButton(page, "Cancel");
+  await clickButton(page, "Cancel");
 
   await page.route("**/chat", () => undefined);
   await sendMessage(page, "Probably that I'm tired.");
-  await pressButton(page, "Reflect on this");
+  await clickButton(page, "Reflect on this");
   await page.getByRole("radio", { name: "Low", exact: true }).click();
-  await pressButton(page, "Feeling low");
+  await clickButton(page, "Feeling low");
   await getMessageInput(page).fill("And a bit resentful");
   await captureScreen(page, "companion-mood");
 
-  await pressButton(page, "Conversation options");
+  await clickButton(page, "Conversation options");
   await captureScreen(page, "companion-menu");
-  await pressButton(page, "Delete conversation");
+  await clickButton(page, "Delete conversation");
   await captureScreen(page, "companion-delete");
 });
 
@@ -77,7 +74,7 @@ test("failures", async ({ page, context }) => {
   await page.clock.setSystemTime(Date.now() + 3 * 60 * 60 * 1000);
   await sendMessage(page, "I want to kill myself");
   await captureScreen(page, "companion-support");
-  await pressButton(page, "Return to the chat");
+  await clickButton(page, "Return to the chat");
   await captureScreen(page, "companion-flagged");
 });
 
@@ -89,9 +86,9 @@ test("history", async ({ page }) => {
   await swipeLeft(page, page.getByRole("button", { name: /^I keep saying yes/ }));
   await captureScreen(page, "companion-swiped");
 
-  await pressButton(page, "Search");
+  await clickButton(page, "Search");
   await page.locator("input").fill("annoyance");
-  await page.getByRole("button", { name: /annoyance/ }).click();
+  await clickButton(page, /annoyance/);
   await captureScreen(page, "companion-highlight");
 
   await page.goto("/conversation/unknown");

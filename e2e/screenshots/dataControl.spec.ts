@@ -3,6 +3,7 @@ import path from "node:path";
 import { openHome, registerAccount } from "../support/accounts";
 import { chooseBackupFile } from "../support/backupFiles";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
 
@@ -11,15 +12,13 @@ const FIXTURE_PATH = path.join(
   "../../apps/mobile/__tests__/fixtures/export-v1.json",
 );
 
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
-
 test.beforeEach(async ({ page }) => {
   await openHome(page, await registerAccount());
   await page.getByRole("tab", { name: "Profile" }).click();
 });
 
 test("restore", async ({ page }) => {
-  await pressButton(page, "Restore from a file");
+  await clickButton(page, "Restore from a file");
   await captureScreen(page, "data-restore");
   const buffer = readFileSync(FIXTURE_PATH).subarray(0, 500);
   await chooseBackupFile(page, {
@@ -31,13 +30,13 @@ test("restore", async ({ page }) => {
   await chooseBackupFile(page, FIXTURE_PATH);
   await captureScreen(page, "data-restore-done");
 
-  await pressButton(page, "Done");
-  await pressButton(page, "Restore from a file");
+  await clickButton(page, "Done");
+  await clickButton(page, "Restore from a file");
   await chooseBackupFile(page, FIXTURE_PATH);
   await captureScreen(page, "data-restore-unchanged");
 
-  await pressButton(page, "Done");
-  await pressButton(page, "Restore from a file");
+  await clickButton(page, "Done");
+  await clickButton(page, "Restore from a file");
   await page.evaluate(() => {
     File.prototype.arrayBuffer = () => new Promise(() => undefined);
   });
@@ -46,15 +45,15 @@ test("restore", async ({ page }) => {
 });
 
 test("export and delete", async ({ page, context }) => {
-  await pressButton(page, "Export my data");
+  await clickButton(page, /^Export my data/);
   await captureScreen(page, "data-export");
-  await pressButton(page, /^Export$/);
+  await clickButton(page, /^Export$/);
   await captureScreen(page, "data-exported");
 
   await page.route(`${API_URL}/account`, (route) => route.abort());
-  await pressButton(page, "Delete account");
+  await clickButton(page, "Delete account");
   await captureScreen(page, "data-delete");
-  await pressButton(page, "Delete account");
+  await clickButton(page, "Delete account");
   await page
     .getByText(/didn't confirm/)
     .first()

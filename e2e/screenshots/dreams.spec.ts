@@ -1,6 +1,7 @@
 import { JOURNAL_LOGIN, openHome, openSignedIn } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, DESCRIPTION, openDreamEditor, writeDream } from "../support/dreams";
+import { clickButton } from "../support/clickButton";
+import { DESCRIPTION, openDreamEditor, writeDream } from "../support/dreams";
 import { test } from "../support/fixtures";
 
 const LONG_TITLE =

@@ -1,5 +1,6 @@
 import { openHome } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 import {
   AUDIO_REQUESTS,
@@ -7,7 +8,6 @@ import {
   getMeditationCard,
   observeAudio,
   openLibrary,
-  pressButton,
   seekAudio,
 } from "../support/meditations";
 
@@ -21,43 +21,43 @@ test("library and player", async ({ page }) => {
 
   await getMeditationCard(page, "First Light").click();
   await expectAudioToAdvance(page);
-  await pressButton(page, "Add to favourites");
+  await clickButton(page, "Add to favourites");
   await page.getByRole("switch", { name: "Captions" }).click();
-  await pressButton(page, "Pause");
+  await clickButton(page, "Pause");
   await seekAudio(page, 12);
   await captureScreen(page, "meditate-player-guided");
   await seekAudio(page, 299);
-  await pressButton(page, "Play");
+  await clickButton(page, "Play");
   await expect(page.getByText("Session complete")).toBeVisible();
   await captureScreen(page, "meditate-player-finished");
 
   await page.goto("/player/summer-night");
   await expect(page.getByRole("button", { name: "Unlock" })).toBeVisible();
   await captureScreen(page, "meditate-player-locked");
-  await pressButton(page, "Unlock");
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, "Unlock");
+  await clickButton(page, /^Subscribe/);
   await expectAudioToAdvance(page);
   await page.getByRole("radio", { name: "15 min" }).click();
   await seekAudio(page, 40);
   await expect(page.getByText("Stillmere Unlimited is active.")).toBeHidden();
   await captureScreen(page, "meditate-player-soundscape");
 
-  await pressButton(page, "Minimise");
+  await clickButton(page, "Minimise");
   await openLibrary(page);
   await captureScreen(page, "meditate-mini-player");
   await page.getByRole("tab", { name: "Profile" }).click();
-  await pressButton(page, /^Downloads/);
+  await clickButton(page, /^Downloads/);
   await captureScreen(page, "meditate-downloads");
-  await pressButton(page, "Remove all");
+  await clickButton(page, "Remove all");
   await captureScreen(page, "meditate-downloads-removal");
 });
 
 test("downloading and offline", async ({ page, context }) => {
   await openHome(page);
   await openLibrary(page);
-  await pressButton(page, "Show favourites");
+  await clickButton(page, "Show favourites");
   await captureScreen(page, "meditate-favorites-empty");
-  await pressButton(page, "Show all sessions");
+  await clickButton(page, "Show all sessions");
 
   const audioRoute = Promise.withResolvers();
   await page.route(AUDIO_REQUESTS, audioRoute.resolve);
@@ -67,11 +67,11 @@ test("downloading and offline", async ({ page, context }) => {
   await captureScreen(page, "meditate-player-failed");
 
   await context.setOffline(true);
-  await pressButton(page, "Minimise");
+  await clickButton(page, "Minimise");
   await captureScreen(page, "meditate-library-offline");
   await getMeditationCard(page, "Leaving the Day").click();
   await captureScreen(page, "meditate-player-offline");
-  await pressButton(page, "See downloads");
+  await clickButton(page, "See downloads");
   await captureScreen(page, "meditate-downloads-empty");
 });
 
@@ -92,10 +92,10 @@ test("no catalogue", async ({ page, context }) => {
 test("offer and unknown link", async ({ page }) => {
   await openHome(page);
   await page.goto("/conversation/new");
-  await pressButton(page, "Reflect on this");
+  await clickButton(page, "Reflect on this");
   await page.getByRole("radio", { name: "Low" }).click();
   await page.getByRole("textbox", { name: "Message" }).fill("Today was hard");
-  await pressButton(page, "Send");
+  await clickButton(page, "Send");
   await expect(page.getByText("If it would help")).toBeVisible();
   await captureScreen(page, "meditate-offer");
 

@@ -1,5 +1,6 @@
 import { JOURNAL_LOGIN, openSignedIn } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { test } from "../support/fixtures";
 
 const LONG_NOTE =
@@ -7,14 +8,14 @@ const LONG_NOTE =
 
 async function saveNote(page, text) {
   await page.getByRole("textbox", { name: "Note" }).fill(text);
-  await page.getByRole("button", { name: "Save" }).click();
+  await clickButton(page, "Save");
 }
 
 test("companion memory", async ({ page }) => {
   const addButton = page.getByRole("button", { name: "Add a note" });
   await openSignedIn(page, JOURNAL_LOGIN);
   await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "Companion memory" }).click();
+  await clickButton(page, /^Companion memory/);
   await captureScreen(page, "memory-empty");
 
   await addButton.click();

@@ -1,16 +1,16 @@
 import { openHome } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 import { enterPasscode, setPasscode } from "../support/passcode";
 
 test("passcode", async ({ page }) => {
-  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
   await openHome(page);
   await page.goto("/settings/passcode");
   await expect(page.getByText("Add a passcode")).toBeVisible();
   await captureScreen(page, "passcode-off");
 
-  await pressButton("Set a passcode");
+  await clickButton(page, "Set a passcode");
   await enterPasscode(page, "25");
   await captureScreen(page, "passcode-create");
 
@@ -21,13 +21,13 @@ test("passcode", async ({ page }) => {
   await enterPasscode(page, "1111");
   await captureScreen(page, "passcode-wrong");
 
-  await pressButton("Get support");
+  await clickButton(page, "Get support");
   await captureScreen(page, "passcode-support");
-  await pressButton("Close");
+  await clickButton(page, "Close");
 
   await enterPasscode(page, "1111".repeat(4));
   await captureScreen(page, "passcode-delay");
 
-  await pressButton("Forgot passcode?");
+  await clickButton(page, "Forgot passcode?");
   await captureScreen(page, "passcode-reset");
 });

@@ -1,8 +1,9 @@
 import { expect } from "@playwright/test";
+import { clickButton } from "./clickButton";
 
 export async function openNewConversation(page) {
   await page.getByRole("tab", { name: "Companion" }).click();
-  await page.getByRole("button", { name: "New conversation" }).click();
+  await clickButton(page, "New conversation");
 }
 
 export function getMessageInput(page) {
@@ -15,7 +16,7 @@ export function getFinishedReplies(page) {
 
 export async function sendMessage(page, text) {
   await getMessageInput(page).fill(text);
-  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await clickButton(page, "Send");
 }
 
 export async function sendAndAwaitReply(page, text) {

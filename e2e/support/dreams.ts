@@ -1,9 +1,7 @@
+import { clickButton } from "./clickButton";
+
 export const DESCRIPTION =
   "I was in my old flat and found a door behind the bookshelf. The room was full of morning light.";
-
-export async function clickButton(page, name) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 export async function openDreamEditor(page) {
   await page.getByRole("tab", { name: "Dreams" }).click();

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { clickButton } from "./clickButton";
 
 export const AUDIO_REQUESTS = /media\/file\?path=audio/;
 
@@ -45,8 +46,4 @@ export function getMeditationCard(page, title) {
 
 export async function openLibrary(page) {
   await page.getByRole("tab", { name: "Meditate" }).click();
-}
-
-export async function pressButton(page, name) {
-  await page.getByRole("button", { name, exact: true }).click();
 }

@@ -1,4 +1,5 @@
 import { openHome, registerAccount } from "../support/accounts";
+import { clickButton } from "../support/clickButton";
 import {
   getFinishedReplies,
   getMessageInput,
@@ -52,7 +53,7 @@ test("acceptance 3: a message that failed offline is delivered by Retry", async 
   await expect(page.getByTestId("message-list").getByText("Not sent")).toBeVisible();
 
   await context.setOffline(false);
-  await page.getByRole("button", { name: "Retry" }).click();
+  await clickButton(page, "Retry");
 
   await expect(getFinishedReplies(page)).toHaveCount(1);
   await expect(page.getByRole("button", { name: "You: I feel stuck" })).toHaveCount(1);
@@ -70,7 +71,7 @@ for (const connection of ["online", "offline"]) {
     await expect(
       page.getByRole("dialog", { name: "You deserve support right now" }),
     ).toBeVisible();
-    await page.getByRole("button", { name: "Return to the chat" }).click();
+    await clickButton(page, "Return to the chat");
     await expect(getFinishedReplies(page)).toContainText("Please call a crisis line now");
     await expect(page.getByRole("button", { name: "Get support" })).toBeVisible();
   });
@@ -112,11 +113,11 @@ test("the input and the last reply stay in view when the viewport shrinks", asyn
 
 test("swiping a conversation reveals the control that deletes it", async ({ page }) => {
   await sendAndAwaitReply(page, "I feel stuck");
-  await page.getByRole("button", { name: "Back" }).click();
+  await clickButton(page, "Back");
 
   await swipeLeft(page, page.getByRole("button", { name: /^I feel stuck/ }));
   await page.getByText("Delete", { exact: true }).click();
-  await page.getByRole("button", { name: "Delete conversation" }).click();
+  await clickButton(page, "Delete conversation");
 
   await expect(page.getByText("Start your first reflection.")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { openHome } from "../support/accounts";
-import { clickButton, openDreamEditor, writeDream } from "../support/dreams";
+import { clickButton } from "../support/clickButton";
+import { openDreamEditor, writeDream } from "../support/dreams";
 import { expect, test } from "../support/fixtures";
 
 const SECTIONS = [

@@ -1,4 +1,5 @@
 import { openHome } from "../support/accounts";
+import { clickButton } from "../support/clickButton";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 import {
@@ -6,7 +7,6 @@ import {
   getMeditationCard,
   observeAudio,
   openLibrary,
-  pressButton,
   readAudioState,
 } from "../support/meditations";
 
@@ -32,7 +32,7 @@ test("acceptance 8: a premium meditation plays after buying the monthly plan", a
   await getMeditationCard(page, "Set an Intention").click();
 
   await page.getByRole("radio", { name: /^Monthly/ }).click();
-  await pressButton(page, /^Subscribe/);
+  await clickButton(page, /^Subscribe/);
 
   await expect(page.getByRole("heading", { name: "Set an Intention" })).toBeVisible();
   await expectAudioToAdvance(page);
@@ -71,8 +71,8 @@ test("acceptance 10: restoring after a reinstall removes the locks", async ({ pa
   await openLibrary(page);
 
   await getMeditationCard(page, "Set an Intention").click();
-  await pressButton(page, "Restore purchases");
-  await pressButton(page, "Minimise");
+  await clickButton(page, "Restore purchases");
+  await clickButton(page, "Minimise");
 
   await expect(getMeditationCard(page, "Wake the Body")).toBeVisible();
   await expect(page.getByRole("button", { name: /Locked$/ })).toHaveCount(0);
