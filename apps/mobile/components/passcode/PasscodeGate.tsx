@@ -7,8 +7,8 @@ import {
   useIsLocked,
   useUnlockApp,
 } from "../../hooks/usePasscode";
-import { NightScene } from "../support/NightScene";
 import { ScreenOverlay } from "../support/ScreenOverlay";
+import { NightScene } from "../ui/NightScene";
 import { PasscodeVerification } from "./PasscodeVerification";
 
 interface PasscodeGateProps {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../constants/tokens";
 import { useDependencies } from "../../context/RuntimeContext";
 import { PASSCODE_LENGTH } from "../../domain/passcode/passcode";
-import { NightScene } from "../support/NightScene";
 import { AppText } from "../ui/AppText";
 import { InlineError } from "../ui/InlineError";
 import { NavigationBar } from "../ui/NavigationBar";
+import { NightScene } from "../ui/NightScene";
 import { PasscodeDots } from "./PasscodeDots";
 import { PasscodeKeypad } from "./PasscodeKeypad";
 

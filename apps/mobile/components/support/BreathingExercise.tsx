@@ -2,9 +2,9 @@ import { type ReactNode, useState } from "react";
 import { BREATHING_DURATIONS_MIN } from "../../domain/support/breathing";
 import { useBreathingSession } from "../../hooks/useBreathingSession";
 import { NavigationBar } from "../ui/NavigationBar";
+import { NightScene } from "../ui/NightScene";
 import { BreathingMoon } from "./BreathingMoon";
 import { ActivePanel, FinishedPanel, ReadyPanel } from "./BreathingPanels";
-import { NightScene } from "./NightScene";
 
 interface BreathingExerciseProps {
   onClose: () => void;

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ARTWORK, type ArtworkName } from "../../constants/artwork";
 import { ARTWORK_COLORS } from "../../constants/palettes";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
-import { ArtworkBackdrop } from "../ui/ArtworkBackdrop";
-import { DarkScheme } from "../ui/DarkScheme";
-import { Screen } from "../ui/Screen";
+import { ArtworkBackdrop } from "./ArtworkBackdrop";
+import { DarkScheme } from "./DarkScheme";
+import { Screen } from "./Screen";
 
 interface NightSceneProps {
   artwork: ArtworkName;
