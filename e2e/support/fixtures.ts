@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { emulateFontScale, TEXT_SCALE } from "./textScale";
 
 export { expect };
 
@@ -7,6 +8,10 @@ export { expect };
 const BROWSER_MESSAGES = /^(Failed to load resource|Using synchronous SQLite operations)/;
 
 export const test = base.extend({
+  context: async ({ context }, runTest) => {
+    if (TEXT_SCALE !== 1) await emulateFontScale(context);
+    await runTest(context);
+  },
   page: async ({ page }, runTest) => {
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.message));
