@@ -4,18 +4,17 @@ import type { Account } from "../runtime";
 import { applyPasscodeRecord } from "./passcode";
 import { loadPasscode } from "./passcodeStorage";
 
+/** An account that has a passcode always opens locked. */
 export async function startPasscodeLock(account: Account): Promise<void> {
   startLockTimeout(account);
 
   const record = await loadPasscode(account.runtime, account.userId);
   if (!record) return;
   applyPasscodeRecord(account, record);
-  // Once the app is ready, only a sign-in with the password opens an account.
-  const isLaunching = account.runtime.stores.session.getState().status !== "ready";
-  account.stores.passcode.setState({ isLocked: isLaunching });
+  account.stores.passcode.setState({ isLocked: true });
 }
 
-/** The caller has verified the passcode. */
+/** The caller has verified the passcode or the account password. */
 export function unlockApp(account: Account): void {
   account.stores.passcode.setState({ isLocked: false });
 }

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { openAccount } from "../../../services/account/openAccount";
 import { signOut } from "../../../services/auth/session";
 import {
   getRemainingRetryDelaySec,
@@ -80,6 +81,14 @@ describe("initial lock", () => {
       record: { failureCount: 0 },
       isLocked: false,
     });
+  });
+
+  it("applies when a running app opens the account again", async () => {
+    const { credentials } = account.stores.auth.getState();
+
+    const { stores } = await openAccount(account.runtime, credentials);
+
+    expect(stores.passcode.getState().isLocked).toBe(true);
   });
 
   it("applies when a failed launch is retried", async () => {
