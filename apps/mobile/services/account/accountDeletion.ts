@@ -27,8 +27,16 @@ export async function deleteAccount(account: Account): Promise<void> {
   const { accessToken } = account.stores.auth.getState().credentials;
   await addPendingDeletion(runtime, userId, accessToken);
   await requestDeletion(runtime, userId, account.api);
-  await endSession(account);
-  await wipeAccountData(runtime, userId);
+  try {
+    await endSession(account);
+    await wipeAccountData(runtime, userId);
+  } catch (error) {
+    reportError(runtime, error);
+    showToast(
+      runtime,
+      "Account deleted. Restart Stillmere to finish erasing your writing.",
+    );
+  }
 }
 
 /**

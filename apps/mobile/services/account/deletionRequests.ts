@@ -1,5 +1,6 @@
 import { hasErrorCode, isTokenRejection } from "../../domain/requestError";
 import { type AccountApi, createAccountApi } from "../../lib/accountApi";
+import { reportError } from "../errorReporting";
 import type { AppRuntime } from "../runtime";
 import {
   getDeletionStages,
@@ -22,7 +23,10 @@ export async function requestDeletion(
       throw error;
     }
   }
-  await setDeletionStage(runtime, userId, "confirmed");
+  // A full disk must not stop the wipe. The stored stage still leads a later launch to it.
+  await setDeletionStage(runtime, userId, "confirmed").catch((error: unknown) =>
+    reportError(runtime, error),
+  );
 }
 
 /**

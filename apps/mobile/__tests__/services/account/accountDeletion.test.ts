@@ -17,7 +17,7 @@ let account;
 
 beforeEach(async () => {
   account = await createTestAccount();
-  await setPasscode(account, "482917");
+  await setPasscode(account, "4829");
   await jest.advanceTimersByTimeAsync(100);
 });
 
@@ -152,6 +152,29 @@ describe("process killed", () => {
     const { openUserId } = await relaunchApp();
 
     expect(openUserId).toBe(account.userId);
+  });
+});
+
+describe("storage failure after the server's confirmation", () => {
+  it("still wipes when the confirmation cannot be recorded", async () => {
+    server.respondOnce(ROUTE, (_request, handleByDefault) => {
+      phone.settingsStorage.setItem.mockRejectedValueOnce(new Error("No space left"));
+      return handleByDefault();
+    });
+
+    await deleteAccount(account);
+
+    expect(listStoredData()).toEqual([]);
+  });
+
+  it("tells the user when the wipe fails", async () => {
+    jest.spyOn(phone.databaseStorage, "remove").mockRejectedValueOnce(new Error("EIO"));
+
+    await deleteAccount(account);
+
+    expect(phone.accessibility.announce).toHaveBeenLastCalledWith(
+      "Account deleted. Restart Stillmere to finish erasing your writing.",
+    );
   });
 });
 
