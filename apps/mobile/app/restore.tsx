@@ -1,13 +1,32 @@
 import type { ReactNode } from "react";
 import { RestoreControls } from "../components/backup/RestoreControls";
-import { RestoreGuide } from "../components/backup/RestoreGuide";
 import { RestoreSummary } from "../components/backup/RestoreSummary";
 import { Button } from "../components/ui/Button";
+import { InfoList, type InfoRowProps } from "../components/ui/InfoRow";
 import { NavigationBar } from "../components/ui/NavigationBar";
 import { PageHeading } from "../components/ui/PageHeading";
 import { ScrollScreen } from "../components/ui/ScrollScreen";
+import { BACKUP_FORMAT } from "../domain/backup/backup";
 import { useGoBack } from "../hooks/useBackNavigation";
 import { useRestoreBackup } from "../hooks/useBackup";
+
+const RESTORE_FACTS: InfoRowProps[] = [
+  {
+    icon: "document-text",
+    title: "Find your export",
+    message: `Look for ${BACKUP_FORMAT} and a date.`,
+  },
+  {
+    icon: "layers",
+    title: "Newer writing stays",
+    message: "The file is added to what is here, and nothing is added twice.",
+  },
+  {
+    icon: "lock-closed",
+    title: "Read on this phone",
+    message: "The file is never uploaded.",
+  },
+];
 
 export default function RestoreScreen(): ReactNode {
   const goBack = useGoBack();
@@ -34,7 +53,7 @@ export default function RestoreScreen(): ReactNode {
         title="Restore from a file"
         description="Bring back your conversations, dreams and notes from a Stillmere export."
       />
-      <RestoreGuide />
+      <InfoList items={RESTORE_FACTS} />
     </ScrollScreen>
   );
 }

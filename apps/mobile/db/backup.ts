@@ -1,16 +1,55 @@
-import type { BackupTables, MergeResult } from "../domain/backup/backup";
+import { sql } from "drizzle-orm";
+import type {
+  BackupTables,
+  MergeResult,
+  ProgressListener,
+} from "../domain/backup/backup";
 import type { Database } from "./database";
 import { mergeRows } from "./mergeRows";
 import { type TableName, TABLES } from "./tables";
 
 type TableRows = { [Name in TableName]: (typeof TABLES)[Name]["$inferSelect"][] };
 
-const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+interface RowRange {
+  tableName: TableName;
+  firstRowid: number;
+  lastRowid: number;
+}
 
-/** Reads every row. It is synchronous, so no write falls between two tables. */
-export function createBackup(db: Database): BackupTables {
-  const entries = TABLE_NAMES.map((name) => [name, db.select().from(TABLES[name]).all()]);
-  return Object.fromEntries(entries) as TableRows;
+const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+const RANGE_ROW_COUNT = 1000;
+
+/** Reads the rows that exist at the time of the call, in insertion order. */
+export async function createBackup(
+  db: Database,
+  onProgress?: ProgressListener,
+): Promise<BackupTables> {
+  const ranges = TABLE_NAMES.flatMap((tableName) => listRowRanges(db, tableName));
+  const tables = Object.fromEntries(TABLE_NAMES.map((name) => [name, [] as unknown[]]));
+
+  for (const [index, { tableName, firstRowid, lastRowid }] of ranges.entries()) {
+    const rows = db
+      .select()
+      .from(TABLES[tableName])
+      .where(sql`rowid BETWEEN ${firstRowid} AND ${lastRowid}`)
+      .all();
+    tables[tableName]?.push(...rows);
+    await onProgress?.((index + 1) / ranges.length);
+  }
+  return tables as TableRows;
+}
+
+function listRowRanges(db: Database, tableName: TableName): RowRange[] {
+  const maxRowid =
+    db
+      .select({ value: sql<number | null>`max(rowid)` })
+      .from(TABLES[tableName])
+      .get()?.value ?? 0;
+  return Array.from({ length: Math.ceil(maxRowid / RANGE_ROW_COUNT) }, (_, index) => ({
+    tableName,
+    firstRowid: index * RANGE_ROW_COUNT + 1,
+    lastRowid: Math.min((index + 1) * RANGE_ROW_COUNT, maxRowid),
+  }));
 }
 
 /**
@@ -21,8 +60,16 @@ export function mergeBackup(db: Database, backup: BackupTables): MergeResult {
   // This assignment is a type error if `ROW_SCHEMAS` lacks a table or a column.
   const rowsByTable: TableRows = {
     ...backup,
-    dreamDrafts: omitStaleDrafts(db, "dreams", backup.dreamDrafts),
-    messageDrafts: omitStaleDrafts(db, "conversations", backup.messageDrafts),
+    dreamDrafts: omitConflictingDrafts(
+      backup.dreamDrafts,
+      readUpdateTimes(db, "dreamDrafts"),
+      readUpdateTimes(db, "dreams"),
+    ),
+    messageDrafts: omitConflictingDrafts(
+      backup.messageDrafts,
+      readUpdateTimes(db, "messageDrafts"),
+      readUpdateTimes(db, "conversations"),
+    ),
   };
   const entries = db.transaction((transaction) =>
     TABLE_NAMES.map((name) => [
@@ -33,19 +80,24 @@ export function mergeBackup(db: Database, backup: BackupTables): MergeResult {
   return Object.fromEntries(entries) as MergeResult;
 }
 
-/** A draft has its entry's id. One that predates the saved entry would hide the newer text. */
-function omitStaleDrafts<Draft extends { id: string; updatedAt: string }>(
-  db: Database,
-  entryTableName: TableName,
+/** Returns each row's `updatedAt` by its `id`. */
+function readUpdateTimes(db: Database, tableName: TableName): Map<string, string> {
+  const { id, updatedAt } = TABLES[tableName];
+  const rows = db.select({ id, updatedAt }).from(TABLES[tableName]).all();
+  return new Map(rows.map((row) => [row.id, row.updatedAt]));
+}
+
+/**
+ * A draft has its entry's id, or "new", so two drafts with one id can be unrelated texts. A
+ * draft that predates its entry would hide the entry's newer text.
+ */
+function omitConflictingDrafts<Draft extends { id: string; updatedAt: string }>(
   drafts: Draft[],
+  storedDraftTimes: Map<string, string>,
+  entryTimes: Map<string, string>,
 ): Draft[] {
-  const table = TABLES[entryTableName];
-  const entries = db
-    .select({ id: table.id, updatedAt: table.updatedAt })
-    .from(table)
-    .all();
-  const updatedAtById = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
   return drafts.filter(
-    ({ id, updatedAt }) => updatedAt >= (updatedAtById.get(id) ?? updatedAt),
+    ({ id, updatedAt }) =>
+      !storedDraftTimes.has(id) && updatedAt >= (entryTimes.get(id) ?? updatedAt),
   );
 }

@@ -1,10 +1,11 @@
+import { BackupError } from "../domain/backup/backupError";
 import { createErrorReport } from "../domain/errorReport";
 import { RequestError } from "../domain/requestError";
 import type { AppRuntime } from "./runtime";
 
-/** Records a non-fatal error. A failed API call is an expected outcome and is not recorded. */
+/** Records a non-fatal error. A failed API call or a refused file is expected, and is not recorded. */
 export function reportError(runtime: AppRuntime, error: unknown): void {
-  if (error instanceof RequestError) return;
+  if (error instanceof RequestError || error instanceof BackupError) return;
   runtime.dependencies.crashReporter.recordError(createErrorReport(error));
 }
 

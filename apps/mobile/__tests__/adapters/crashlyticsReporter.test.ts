@@ -1,3 +1,4 @@
+import { AxiosError } from "axios";
 import Sqlite from "better-sqlite3";
 import { createErrorReport } from "../../domain/errorReport";
 
@@ -65,6 +66,10 @@ describe.each(["non-fatal error", "uncaught error", "unhandled rejection"])(
   (path) => {
     it.each([
       ["database error", createDatabaseError],
+      [
+        "failed HTTP request",
+        () => new AxiosError(MARKER, "ERR_BAD_REQUEST", { data: MARKER }),
+      ],
       [
         "multi-line message",
         () => new Error(`I wrote\n    at ${MARKER} (diary.js:1:2)\n${MARKER}`),

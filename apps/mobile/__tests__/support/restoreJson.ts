@@ -1,12 +1,14 @@
+import { TABLES } from "../../db/tables";
 import { restoreBackup } from "../../services/backup/restoreBackup";
 import { phone } from "./fixtures";
 
-export async function runWithTimers(task) {
-  const [result] = await Promise.all([task, jest.advanceTimersByTimeAsync(1000)]);
-  return result;
-}
-
 export function restoreJson(account, json, onProgress = jest.fn()) {
   phone.documentExchange.setNextFile(json);
-  return runWithTimers(restoreBackup(account, onProgress));
+  return restoreBackup(account, onProgress);
+}
+
+export function readAllRows(db) {
+  return Object.fromEntries(
+    Object.entries(TABLES).map(([name, table]) => [name, db.select().from(table).all()]),
+  );
 }

@@ -14,7 +14,7 @@ const OFFLINE_MESSAGE = "Offline. Connect to delete your account from our server
 
 function describeFailure(error: Error): string {
   return hasErrorCode(error, "offline", "timeout", "internal_error")
-    ? "The server didn't confirm, so your writing is still here. If the account is gone, the writing goes too when Stillmere next opens."
+    ? "We couldn't confirm the deletion, so your writing is still here. If it did go through, your writing is erased when Stillmere next opens."
     : describeError(error);
 }
 
@@ -33,36 +33,41 @@ export function DeleteAccountSheet({
 }: DeleteAccountSheetProps): ReactNode {
   const router = useRouter();
   const isOnline = useIsOnline();
-  const exportBackup = useExportBackup();
+  const backup = useExportBackup();
   const openStoreSubscriptions = useOpenStoreSubscriptions();
   const errorMessage = isOnline ? error && describeFailure(error) : OFFLINE_MESSAGE;
 
-  function handleSignInAgain(): void {
+  function handleClose(): void {
+    backup.cancelExport();
     onClose();
+  }
+
+  function handleSignInAgain(): void {
+    handleClose();
     router.push("/reauthenticate");
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={handleClose}
       illustration={<IconTile icon="person-remove" tone="danger" />}
       title="Delete your account?"
       message="Your account, conversations, dreams, notes and downloads will be gone for good."
     >
       <Banner
         icon="card"
-        message="Store billing continues until you cancel it."
+        message="Store billing continues until you cancel."
         action={{ label: "Manage", onPress: openStoreSubscriptions.mutate }}
       />
       {errorMessage && <InlineError message={errorMessage} />}
       <Button
-        label="Export my data first"
+        label={backup.progressLabel ?? "Export my data first"}
         icon="share"
         variant="soft"
-        isBusy={exportBackup.isPending}
+        isBusy={backup.isPending}
         isDisabled={isDeleting}
-        onPress={exportBackup.mutate}
+        onPress={backup.startExport}
       />
       {hasErrorCode(error, "token_expired", "token_invalid") ? (
         <Button label="Sign in again" onPress={handleSignInAgain} />
@@ -71,11 +76,16 @@ export function DeleteAccountSheet({
           label="Delete account"
           variant="danger"
           isBusy={isDeleting}
-          isDisabled={!isOnline || exportBackup.isPending}
+          isDisabled={!isOnline || backup.isPending}
           onPress={onConfirm}
         />
       )}
-      <Button label="Cancel" variant="plain" isDisabled={isDeleting} onPress={onClose} />
+      <Button
+        label="Cancel"
+        variant="plain"
+        isDisabled={isDeleting}
+        onPress={handleClose}
+      />
     </Sheet>
   );
 }

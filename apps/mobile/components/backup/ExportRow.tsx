@@ -12,8 +12,12 @@ export function ExportRow(): ReactNode {
   const locale = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
   const [lastExportedAt] = useSetting(lastExportSetting);
-  const exportBackup = useExportBackup();
-  const closeSheet = (): void => setIsConfirming(false);
+  const backup = useExportBackup(() => setIsConfirming(false));
+
+  function handleClose(): void {
+    backup.cancelExport();
+    setIsConfirming(false);
+  }
 
   const description = lastExportedAt
     ? `Last export ${formatDate(new Date(lastExportedAt), "dayMonthYear", locale)}`
@@ -29,14 +33,14 @@ export function ExportRow(): ReactNode {
       />
       <ConfirmationSheet
         isOpen={isConfirming}
-        onClose={closeSheet}
+        onClose={handleClose}
         icon="share"
         tone="primary"
         title="Export your data"
-        message="Your writing is only on this phone, so moving to a new one needs an export. It puts everything in one file."
-        confirmLabel={exportBackup.isPending ? "Preparing your file…" : "Export"}
-        isBusy={exportBackup.isPending}
-        onConfirm={() => exportBackup.mutate(undefined, { onSuccess: closeSheet })}
+        message="Save everything you have written in one file, to keep or to restore on a new phone."
+        confirmLabel={backup.progressLabel ?? "Export"}
+        isBusy={backup.isPending}
+        onConfirm={backup.startExport}
       >
         <Banner
           icon="lock-open"

@@ -1,14 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/tokens";
 import { BackupError, describeBackupError } from "../../domain/backup/backupError";
 import { describeError } from "../../domain/requestError";
 import type { RestoreState } from "../../hooks/useBackup";
-import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
 import { InlineError } from "../ui/InlineError";
-import { ProgressBar } from "../ui/ProgressBar";
+import { RestoreProgress } from "./RestoreProgress";
 
 function describeFailure(error: Error): string {
   const cause =
@@ -21,14 +17,7 @@ interface RestoreControlsProps {
 }
 
 export function RestoreControls({ restore }: RestoreControlsProps): ReactNode {
-  if (restore.progress !== null) {
-    return (
-      <Card style={styles.progress}>
-        <AppText variant="label">Restoring your writing…</AppText>
-        <ProgressBar label="Restoring" fraction={restore.progress} />
-      </Card>
-    );
-  }
+  if (restore.progress !== null) return <RestoreProgress fraction={restore.progress} />;
   return (
     <>
       {restore.error && <InlineError message={describeFailure(restore.error)} />}
@@ -41,7 +30,3 @@ export function RestoreControls({ restore }: RestoreControlsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: SPACING.sm },
-});

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
+import { useDependencies } from "../../context/RuntimeContext";
 import {
   BACKUP_TABLE_NAMES,
   type MergeCounts,
@@ -28,12 +29,16 @@ interface RestoreSummaryProps {
 }
 
 export function RestoreSummary({ result }: RestoreSummaryProps): ReactNode {
+  const { accessibility } = useDependencies();
   const unchangedCount = sumMergeCounts(result, "unchangedCount");
   const orphanCount = sumMergeCounts(result, "orphanCount");
   const rows = BACKUP_TABLE_NAMES.map((name) => ({
     label: TABLE_LABELS[name],
     changes: describeChanges(result[name]),
   })).filter(({ changes }) => changes !== "");
+  const title = rows.length === 0 ? "Nothing new to add" : "Your writing is back";
+
+  useEffect(() => accessibility.announce(title), [accessibility, title]);
 
   const orphanNotice = orphanCount > 0 && (
     <Banner
@@ -47,7 +52,7 @@ export function RestoreSummary({ result }: RestoreSummaryProps): ReactNode {
       <>
         <EmptyState
           artwork="stones"
-          title="Nothing new to add"
+          title={title}
           message="This phone already has these entries, or newer versions of them."
         />
         {orphanNotice}
@@ -58,7 +63,7 @@ export function RestoreSummary({ result }: RestoreSummaryProps): ReactNode {
     <>
       <PageHeading
         icon="checkmark-circle"
-        title="Your writing is back"
+        title={title}
         description="Here is what came from the file."
       />
       {orphanNotice}

@@ -66,6 +66,9 @@ export interface MergeCounts {
 
 export type MergeResult = Record<BackupTableName, MergeCounts>;
 
+/** Called between batches, with 1 after the last. A rejection stops the work. */
+export type ProgressListener = (fraction: number) => Promise<void>;
+
 export const lastExportSetting = defineSetting({
   key: "lastExportedAt",
   schema: timestampSchema.nullable(),

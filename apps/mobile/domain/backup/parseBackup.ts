@@ -5,6 +5,7 @@ import {
   BACKUP_VERSION,
   type BackupTableName,
   type BackupTables,
+  type ProgressListener,
   ROW_SCHEMAS,
 } from "./backup";
 import { BackupError } from "./backupError";
@@ -19,13 +20,10 @@ const bodySchema = z.object({
   tables: z.record(z.enum(BACKUP_TABLE_NAMES), z.array(z.unknown())),
 });
 
-/**
- * Validates an export file, or rejects with a `BackupError`. It awaits `onProgress` between
- * batches of rows, so that the caller can let the screen render.
- */
+/** Validates an export file, or rejects with a `BackupError`. */
 export async function parseBackup(
   bytes: Uint8Array,
-  onProgress?: (fraction: number) => Promise<void>,
+  onProgress?: ProgressListener,
 ): Promise<BackupTables> {
   const tables = parseTables(parseJson(decodeText(bytes)));
   const totalCount = Object.values(tables).reduce((sum, rows) => sum + rows.length, 0);
@@ -45,6 +43,7 @@ export async function parseBackup(
         await onProgress?.(parsedCount / totalCount);
     }
   }
+  await onProgress?.(1);
   return tables as BackupTables;
 }
 
@@ -64,7 +63,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError(text.startsWith("{") ? "json_invalid" : "format_unknown");
+    const isDamagedJson = text.startsWith("{") || text.includes(`"${BACKUP_FORMAT}"`);
+    throw new BackupError(isDamagedJson ? "json_invalid" : "format_unknown");
   }
 }
 

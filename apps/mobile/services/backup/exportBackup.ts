@@ -3,16 +3,19 @@ import { createBackup } from "../../db/backup";
 import {
   BACKUP_FORMAT,
   lastExportSetting,
+  type ProgressListener,
   serializeBackup,
 } from "../../domain/backup/backup";
-import { waitForRender } from "../../lib/timeout";
 import type { Account } from "../runtime";
 
-export async function exportBackup(account: Account): Promise<void> {
-  await waitForRender();
+export async function exportBackup(
+  account: Account,
+  onProgress: ProgressListener,
+): Promise<void> {
   const now = new Date();
   const fileName = `${BACKUP_FORMAT}-${formatISO(now, { representation: "date" })}.json`;
-  const json = serializeBackup(createBackup(account.db), now.toISOString());
+  const tables = await createBackup(account.db, onProgress);
+  const json = serializeBackup(tables, now.toISOString());
 
   await account.runtime.dependencies.documentExchange.shareJsonFile(fileName, json);
   await account.settings.set(lastExportSetting, now.toISOString());

@@ -1,8 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { TABLES } from "../../../db/tables";
 import { BACKUP_TABLE_NAMES } from "../../../domain/backup/backup";
-import { FIXTURE_JSON } from "../../support/backupFiles";
+import { FIXTURE_JSON, MANY_FAVORITES } from "../../support/backupFiles";
 import { phone, server } from "../../support/fixtures";
-import { enterText, pressControl, renderApp, setOnline } from "../../support/renderApp";
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  setOnline,
+} from "../../support/renderApp";
+import { readAllRows } from "../../support/restoreJson";
 import {
   createErrorResponse,
   createPendingResponse,
@@ -64,6 +72,27 @@ describe("export", () => {
   });
 });
 
+describe("large export", () => {
+  beforeEach(async () => {
+    const app = await openProfile();
+    app.getAccount().db.insert(TABLES.favorites).values(MANY_FAVORITES).run();
+    await pressControl(/^Export my data/);
+    await fireEvent.press(screen.getByRole("button", { name: "Export" }));
+    await advanceTime(1);
+  });
+
+  it("shows its progress", () => {
+    expect(screen.getByText("Exporting… 25%")).toBeOnTheScreen();
+  });
+
+  it("shares nothing after Cancel", async () => {
+    await pressControl("Cancel");
+
+    expect(screen.getByText("Export cancelled")).toBeVisible();
+    expect(phone.documentExchange.sharedFiles).toEqual([]);
+  });
+});
+
 describe("restore", () => {
   it("shows the counts of what it added", async () => {
     await openProfile();
@@ -101,7 +130,20 @@ describe("restore", () => {
 
     await restoreFile(FIXTURE_JSON, { readBytes: createPendingResponse });
 
-    expect(screen.getByRole("progressbar", { name: "Restoring" })).toBeVisible();
+    expect(screen.getByRole("progressbar", { name: "Checking the file" })).toBeVisible();
+  });
+
+  it("changes nothing when the user leaves while it reads the file", async () => {
+    const { promise, resolve } = Promise.withResolvers();
+    const app = await openProfile();
+    await restoreFile(FIXTURE_JSON, { readBytes: () => promise });
+
+    await pressControl("Back");
+    resolve(Buffer.from(FIXTURE_JSON));
+    await advanceTime(100);
+
+    expect(screen.getByText("Restore cancelled. Nothing was changed.")).toBeVisible();
+    expect(readAllRows(app.getAccount().db).dreams).toEqual([]);
   });
 
   it.each([
@@ -165,7 +207,7 @@ describe("delete account", () => {
 
   it("says that store billing continues", () => {
     expect(
-      screen.getByText("Store billing continues until you cancel it."),
+      screen.getByText("Store billing continues until you cancel."),
     ).toBeOnTheScreen();
   });
 

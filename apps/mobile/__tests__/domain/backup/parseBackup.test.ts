@@ -18,6 +18,7 @@ it.each([
   ["no whitespace", replaceFields({})],
   ["surrounding blank lines", `\n\n${FIXTURE_JSON}\n\n`],
   ["ASCII escapes", FIXTURE_JSON.replace(/[\u0080-\uffff]/g, escapeCodeUnit)],
+  ["UTC offsets and no milliseconds", FIXTURE_JSON.replaceAll(".000Z", "+00:00")],
   ["an unknown field", replaceFields({ comment: "Old phone" })],
 ])("reads the same tables from a file saved with %s", async (_variant, content) => {
   expect(await parseContent(content)).toEqual(FIXTURE_TABLES);
@@ -27,6 +28,7 @@ it.each([
   ["an empty file", "file_empty", " \n"],
   ["UTF-16", "encoding_invalid", Buffer.from(`\ufeff${FIXTURE_JSON}`, "utf16le")],
   ["Latin-1", "encoding_invalid", Buffer.from(FIXTURE_JSON, "latin1")],
+  ["an export with text before it", "json_invalid", `// Old phone\n${FIXTURE_JSON}`],
   ["plain text", "format_unknown", "Milk, eggs"],
   ["another app's JSON", "format_unknown", '{"version": 1, "entries": []}'],
   ["a newer version", "version_unsupported", replaceFields({ version: 2, tables: [] })],

@@ -1,4 +1,3 @@
-import { createBackup } from "../../../db/backup";
 import { TABLES } from "../../../db/tables";
 import { sumMergeCounts } from "../../../domain/backup/backup";
 import { getProfile } from "../../../services/profile/profile";
@@ -7,7 +6,7 @@ import {
   FIXTURE_JSON,
   FIXTURE_TABLES,
 } from "../../support/backupFiles";
-import { restoreJson } from "../../support/restoreJson";
+import { readAllRows, restoreJson } from "../../support/restoreJson";
 import { createTestAccount, signInAccount } from "../../support/testAccount";
 
 const [DREAM] = FIXTURE_TABLES.dreams;
@@ -43,7 +42,7 @@ describe("merge", () => {
         createBackupJson({ dreams: [fileDream] }),
       );
 
-      expect(createBackup(account.db).dreams).toEqual([EDITED_DREAM]);
+      expect(readAllRows(account.db).dreams).toEqual([EDITED_DREAM]);
       expect(result.dreams).toMatchObject({ addedCount: 0, updatedCount });
     },
   );
@@ -56,7 +55,7 @@ describe("merge", () => {
       createBackupJson({ dreams: [EDITED_DREAM], interpretations: [] }),
     );
 
-    expect(createBackup(account.db).interpretations).toEqual(
+    expect(readAllRows(account.db).interpretations).toEqual(
       FIXTURE_TABLES.interpretations,
     );
   });
@@ -67,7 +66,7 @@ describe("merge", () => {
 
     await restoreJson(account, FIXTURE_JSON);
 
-    expect(createBackup(account.db).profiles).toEqual([profile]);
+    expect(readAllRows(account.db).profiles).toEqual([profile]);
   });
 
   it("omits a draft that is older than the dream saved on the phone", async () => {
@@ -76,13 +75,30 @@ describe("merge", () => {
 
     await restoreJson(account, createBackupJson({ dreamDrafts }));
 
-    expect(createBackup(account.db).dreamDrafts).toEqual([]);
+    expect(readAllRows(account.db).dreamDrafts).toEqual([]);
+  });
+
+  it.each([
+    ["dreamDrafts", { description: "Written on this phone" }],
+    ["messageDrafts", { text: "Written on this phone" }],
+  ])("never replaces a row of %s, also with a newer one", async (tableName, content) => {
+    const fileDraft = { ...FIXTURE_TABLES[tableName][0], id: "new" };
+    const localDraft = {
+      ...fileDraft,
+      ...content,
+      updatedAt: "2026-01-01T00:00:00.000Z",
+    };
+    account.db.insert(TABLES[tableName]).values(localDraft).run();
+
+    await restoreJson(account, createBackupJson({ [tableName]: [fileDraft] }));
+
+    expect(readAllRows(account.db)[tableName]).toEqual([localDraft]);
   });
 
   it("clears a conversation's reference to a missing dream", async () => {
     await restoreJson(account, createBackupJson({ dreams: [] }));
 
-    expect(createBackup(account.db).conversations).toMatchObject([{ dreamId: null }]);
+    expect(readAllRows(account.db).conversations).toMatchObject([{ dreamId: null }]);
   });
 
   it("counts the messages of a missing conversation as orphans", async () => {
@@ -100,7 +116,7 @@ describe("merge", () => {
 
     await restoreJson(account, createBackupJson({ messages, interpretations }));
 
-    expect(createBackup(account.db)).toMatchObject({
+    expect(readAllRows(account.db)).toMatchObject({
       messages: [{ status: "failed" }, { status: "failed" }],
       interpretations: [{ status: "failed" }],
     });
@@ -111,7 +127,7 @@ describe("merge", () => {
 
     await restoreJson(account, createBackupJson({ messages }));
 
-    expect(createBackup(account.db).messages).toEqual([MESSAGE]);
+    expect(readAllRows(account.db).messages).toEqual([MESSAGE]);
   });
 
   it("imports no entitlement and no counter", async () => {
