@@ -27,7 +27,11 @@ export function useIsCheckingEntitlement(): boolean {
 }
 
 export function useRefreshEntitlement(): Mutation {
-  return useAccountMutation(refreshEntitlement);
+  return useAccountMutation(async (account) => {
+    await refreshEntitlement(account);
+    if (account.stores.subscription.getState().planStatus === "unconfirmed")
+      showToast(account.runtime, "Couldn't reach the store. Check your connection.");
+  });
 }
 
 export function useOpenStoreSubscriptions(): Mutation {

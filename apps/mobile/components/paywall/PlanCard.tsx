@@ -4,7 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { ARTWORK } from "../../constants/artwork";
 import { ARTWORK_COLORS } from "../../constants/palettes";
 import { RADIUS, SIZES, SPACING } from "../../constants/tokens";
-import { type Entitlement, entitlementSetting } from "../../domain/billing/entitlement";
+import {
+  type Entitlement,
+  entitlementSetting,
+  isInGracePeriod,
+} from "../../domain/billing/entitlement";
 import { PLANS } from "../../domain/billing/product";
 import { FREE_LIMITS } from "../../domain/billing/quota";
 import { type DeviceLocale, formatDate } from "../../domain/dateFormat";
@@ -27,6 +31,7 @@ function describeActivePlan(
 ): string {
   const name = entitlement?.productId ? PLANS[entitlement.productId].name : "Active";
   if (!entitlement?.expiresAt) return name;
+  if (isInGracePeriod(entitlement)) return `${name} · payment due`;
   return `${name} · until ${formatDate(new Date(entitlement.expiresAt), "dayMonthYear", locale)}`;
 }
 

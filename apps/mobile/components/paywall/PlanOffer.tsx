@@ -8,9 +8,10 @@ import { useIsSubscriber, useOpenStoreSubscriptions } from "../../hooks/useEntit
 import { useCheckout } from "../../hooks/usePaywall";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { InfoRow } from "../ui/InfoRow";
 import { TextLink } from "../ui/TextLink";
 import { CheckoutResult } from "./CheckoutResult";
-import { PaywallNotice } from "./PaywallNotice";
 import { PlanOptions } from "./PlanOptions";
 import { UnconfirmedPlanNotice } from "./UnconfirmedPlanNotice";
 
@@ -49,11 +50,13 @@ function ActivePlanNotice(): ReactNode {
   const openStoreSubscriptions = useOpenStoreSubscriptions();
   return (
     <>
-      <PaywallNotice
-        icon="checkmark-circle"
-        title="You're subscribed"
-        message="Everything in Stillmere is open to you."
-      />
+      <Card>
+        <InfoRow
+          icon="checkmark-circle"
+          title="You're subscribed"
+          message="Everything in Stillmere is open to you."
+        />
+      </Card>
       <Button label="Continue" onPress={goBack} />
       <View>
         <Button

@@ -5,8 +5,9 @@ import { useGoBack } from "../../hooks/useBackNavigation";
 import { useIsOnline } from "../../hooks/useDevice";
 import { useProducts } from "../../hooks/usePaywall";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { InfoRow } from "../ui/InfoRow";
 import { Skeleton } from "../ui/Skeleton";
-import { PaywallNotice } from "./PaywallNotice";
 import { PlanPicker, type PlanPickerProps } from "./PlanPicker";
 
 const PLAN_CARD_HEIGHT = 74;
@@ -19,11 +20,13 @@ export function PlanOptions(pickerProps: Omit<PlanPickerProps, "products">): Rea
 
   if (!isOnline) {
     return (
-      <PaywallNotice
-        icon="cloud-offline"
-        title="Offline"
-        message="Connect to see plans or restore a purchase."
-      />
+      <Card>
+        <InfoRow
+          icon="cloud-offline"
+          title="Offline"
+          message="Connect to see plans or restore a purchase."
+        />
+      </Card>
     );
   }
   if (products.isPending) {
@@ -43,11 +46,13 @@ export function PlanOptions(pickerProps: Omit<PlanPickerProps, "products">): Rea
   if (products.isError) {
     return (
       <>
-        <PaywallNotice
-          icon="storefront"
-          title="Plans didn't load"
-          message="The store isn't answering just now."
-        />
+        <Card>
+          <InfoRow
+            icon="storefront"
+            title="Plans didn't load"
+            message="The store isn't answering just now."
+          />
+        </Card>
         <Button
           label="Try again"
           icon="refresh"
@@ -59,11 +64,13 @@ export function PlanOptions(pickerProps: Omit<PlanPickerProps, "products">): Rea
   if (products.data.length === 0) {
     return (
       <>
-        <PaywallNotice
-          icon="storefront"
-          title="No plans are available"
-          message="The store has none to offer here just now. Everything free is still yours."
-        />
+        <Card>
+          <InfoRow
+            icon="storefront"
+            title="No plans are available"
+            message="The store has none to offer here just now. Everything free is still yours."
+          />
+        </Card>
         <Button label="Keep the free plan" onPress={goBack} />
       </>
     );

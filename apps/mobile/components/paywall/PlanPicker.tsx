@@ -11,7 +11,6 @@ import {
 } from "../../domain/billing/product";
 import type { DeviceLocale } from "../../domain/dateFormat";
 import { useLocale } from "../../hooks/useDevice";
-import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { SelectableCard } from "../ui/SelectableCard";
 
@@ -38,6 +37,10 @@ export function PlanPicker({
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
   if (!selectedProduct) return null;
 
+  function handleSelect(productId: ProductId): void {
+    if (!isDisabled) setSelectedId(productId);
+  }
+
   return (
     <>
       <View role="radiogroup" aria-label="Plans" style={styles.plans}>
@@ -49,13 +52,9 @@ export function PlanPicker({
               role="radio"
               title={PLANS[product.id].name}
               description={describePrice(product, locale)}
-              badge={
-                savingPercent > 0 && (
-                  <Badge label={`Save ${savingPercent}%`} tone="accent" />
-                )
-              }
+              badgeLabel={savingPercent > 0 ? `Save ${savingPercent}%` : undefined}
               isSelected={product === selectedProduct}
-              onPress={() => setSelectedId(product.id)}
+              onPress={() => handleSelect(product.id)}
             />
           );
         })}

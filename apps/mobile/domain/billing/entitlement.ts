@@ -32,15 +32,17 @@ export const entitlementSetting = defineSetting({
   defaultValue: null,
 });
 
+/** While it retries a renewal payment, a store reports a plan as active after `expiresAt`. */
+export function isInGracePeriod({ expiresAt, lastCheckedAt }: Entitlement): boolean {
+  return expiresAt !== null && Date.parse(expiresAt) <= Date.parse(lastCheckedAt);
+}
+
 /** The time, in epoch milliseconds, at which the store has to confirm `entitlement` again. */
-export function getCacheExpiryTime({ expiresAt, lastCheckedAt }: Entitlement): number {
-  const checkTime = Date.parse(lastCheckedAt);
-  const remainingMs = expiresAt === null ? Infinity : Date.parse(expiresAt) - checkTime;
-  // During a billing grace period, a store reports a plan as active after `expiresAt`.
-  const isInGracePeriod = remainingMs <= 0;
-  return (
-    checkTime + Math.min(CACHE_DURATION_MS, isInGracePeriod ? Infinity : remainingMs)
-  );
+export function getCacheExpiryTime(entitlement: Entitlement): number {
+  const { expiresAt, lastCheckedAt } = entitlement;
+  const maxExpiryTime = Date.parse(lastCheckedAt) + CACHE_DURATION_MS;
+  if (expiresAt === null || isInGracePeriod(entitlement)) return maxExpiryTime;
+  return Math.min(maxExpiryTime, Date.parse(expiresAt));
 }
 
 export function getPlanStatus(entitlement: Entitlement | null, now: Date): PlanStatus {

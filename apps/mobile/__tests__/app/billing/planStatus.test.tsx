@@ -112,6 +112,25 @@ describe("subscriber", () => {
     expect(screen.getByText(UNCONFIRMED_TEXT)).toBeVisible();
   });
 
+  it("is told when Check cannot reach the store", async () => {
+    await launchOfflineAt(addHours(START_TIME, 25));
+
+    await pressControl("Check");
+
+    expect(screen.getByText(/^Couldn't reach the store/)).toBeVisible();
+  });
+
+  it("sees that a payment is due during the store's grace period", async () => {
+    const expiresAt = addHours(START_TIME, -48).toISOString();
+    jest
+      .spyOn(phone.billing, "getEntitlement")
+      .mockResolvedValue({ active: true, productId: "yearly", expiresAt });
+
+    await renderApp({ route: "/profile" });
+
+    expect(screen.getByText("Yearly · payment due")).toBeVisible();
+  });
+
   it("regains the plan when the connection returns", async () => {
     await launchOfflineAt(addHours(START_TIME, 25));
 
