@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useDisablePasscode } from "../../hooks/usePasscode";
+import { ScreenOverlay } from "../support/ScreenOverlay";
 import { PasscodeCreation } from "./PasscodeCreation";
 import { PasscodeOverview } from "./PasscodeOverview";
 import { PasscodeVerification } from "./PasscodeVerification";
@@ -12,28 +13,27 @@ export function PasscodeSettings(): ReactNode {
   const showOverview = (): void => setStep("overview");
   const showCreation = (): void => setStep("create");
 
-  switch (step) {
-    case "overview":
-      return (
-        <PasscodeOverview
-          onCreate={showCreation}
-          onChange={() => setStep("verifyToChange")}
-          onDisable={() => setStep("verifyToDisable")}
-        />
-      );
-    case "create":
-      return <PasscodeCreation onClose={showOverview} />;
-    case "verifyToChange":
-      return (
+  if (step === "overview") {
+    return (
+      <PasscodeOverview
+        onCreate={showCreation}
+        onChange={() => setStep("verifyToChange")}
+        onDisable={() => setStep("verifyToDisable")}
+      />
+    );
+  }
+  return (
+    <ScreenOverlay onBack={showOverview}>
+      {step === "create" && <PasscodeCreation onClose={showOverview} />}
+      {step === "verifyToChange" && (
         <PasscodeVerification
           hint="Then choose a new one"
           onVerified={showCreation}
           onReset={showCreation}
           onBack={showOverview}
         />
-      );
-    case "verifyToDisable":
-      return (
+      )}
+      {step === "verifyToDisable" && (
         <PasscodeVerification
           hint="This turns it off"
           onVerified={() =>
@@ -42,6 +42,7 @@ export function PasscodeSettings(): ReactNode {
           onReset={showOverview}
           onBack={showOverview}
         />
-      );
-  }
+      )}
+    </ScreenOverlay>
+  );
 }

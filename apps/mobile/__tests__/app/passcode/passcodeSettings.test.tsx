@@ -7,7 +7,7 @@ import {
   queryHomeTab,
   WRONG_PASSCODE,
 } from "../../support/passcode";
-import { pressControl, renderApp } from "../../support/renderApp";
+import { pressControl, renderApp, simulateEvent } from "../../support/renderApp";
 import { createTestAccount } from "../../support/testAccount";
 
 const NEW_PASSCODE = "0912";
@@ -38,6 +38,12 @@ describe("with no passcode", () => {
     await enterPasscode(PASSCODE + WRONG_PASSCODE);
 
     expect(screen.getByText("Those didn't match. Start again.")).toBeVisible();
+  });
+
+  it("returns to the overview on Android's back action", async () => {
+    await simulateEvent(() => phone.backButton.press());
+
+    expect(screen.getByText("Add a passcode")).toBeVisible();
   });
 
   it("stays off, with an error, when secure storage fails", async () => {
