@@ -49,7 +49,7 @@ export const PRIVACY: LegalText = {
   sections: [
     {
       heading: "On your phone",
-      body: "Your profile, conversations, dreams, notes, support plan and listening history are kept in an encrypted database. Settings and downloads aren't encrypted, and hold none of your writing.",
+      body: "Your profile, conversations, dreams, notes, support plan and listening history are kept in an encrypted database. It stays when you sign out, and an iPhone includes it in its own backups. Settings and downloads aren't encrypted, and hold none of your writing.",
     },
     {
       heading: "When you send a message",
@@ -61,7 +61,7 @@ export const PRIVACY: LegalText = {
     },
     {
       heading: "On our server",
-      body: "We keep your email address, a hash of your password, your active sign-ins, and short-lived codes and request counts. Daily totals of reported replies and safety referrals aren't linked to anyone. The server sees your network address and which audio you fetch.",
+      body: "We keep your email address, a hash of your password and your active sign-ins until you delete your account, and codes and request counts for about a day at most. Our mail provider sends you the codes. Daily totals of reported replies and safety referrals aren't linked to anyone. The server sees your network address and which audio you fetch.",
     },
     {
       heading: "Crash reports and payments",
@@ -69,7 +69,7 @@ export const PRIVACY: LegalText = {
     },
     {
       heading: "Your choices",
-      body: "From Profile you can export everything, delete your chats or delete your account. An export isn't encrypted, and stays wherever you save it.",
+      body: "From Profile you can export everything, delete your chats or delete your account. Deleting your account erases it from our server and this phone. An export isn't encrypted, and stays wherever you save it.",
     },
   ],
 };
