@@ -45,7 +45,10 @@ export default function SearchScreen(): ReactNode {
         {data?.results.length ? (
           <SearchResults {...data} />
         ) : (
-          <ScrollView contentContainerStyle={styles.emptyContent}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.emptyContent}
+          >
             {isError ? (
               <LoadErrorState onRetry={() => void refetch()} />
             ) : (

@@ -1,9 +1,9 @@
-import { compareDesc } from "date-fns/compareDesc";
 import { parseISO } from "date-fns/parseISO";
-import { desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { SearchIndex } from "../adapters/searchIndex";
 import type { SearchPhrase } from "../domain/search/searchQuery";
 import type { Database } from "./database";
+import { IS_CURRENT_INTERPRETATION } from "./interpretations";
 import { conversations, messages } from "./schema/conversations";
 import { dreams, interpretations } from "./schema/dreams";
 import { SEARCH_RESULT_LIMIT, SEARCH_SOURCES } from "./searchSources";
@@ -15,8 +15,9 @@ export interface SearchResult {
   parentId: string;
   title: string;
   text: string;
-  /** A message's timestamp or a dream's calendar date. */
-  date: string;
+  isMarkdown?: boolean;
+  /** The time of a message, or the local start of a dream's day. */
+  date: Date;
 }
 
 /** Returns the newest entries that contain every phrase. */
@@ -40,6 +41,7 @@ export function searchEntries(
       parentId: conversations.id,
       title: conversations.title,
       date: messages.createdAt,
+      isMarkdown: eq(messages.role, "assistant").mapWith(Boolean),
     })
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
@@ -58,13 +60,14 @@ export function searchEntries(
     .select({ ...selectSourceColumns("interpretation"), ...dreamColumns })
     .from(interpretations)
     .innerJoin(dreams, eq(dreams.id, interpretations.dreamId))
-    .where(matchRows("interpretation"))
+    .where(and(matchRows("interpretation"), IS_CURRENT_INTERPRETATION))
     .orderBy(desc(dreams.dreamDate))
     .limit(SEARCH_RESULT_LIMIT)
     .all();
 
   return [...messageResults, ...dreamResults, ...interpretationResults]
-    .sort((first, second) => compareDesc(parseISO(first.date), parseISO(second.date)))
+    .map((result) => ({ ...result, date: parseISO(result.date) }))
+    .sort((first, second) => second.date.getTime() - first.date.getTime())
     .slice(0, SEARCH_RESULT_LIMIT);
 }
 

@@ -21,10 +21,6 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, " ");
 }
 
-export function removeMarkdownEmphasis(text: string): string {
-  return text.replace(/(\*{1,2})([^*\s][^*]*)\1/g, "$2");
-}
-
 /** Removes case and accents, for comparisons. */
 export function foldText(text: string): string {
   return text

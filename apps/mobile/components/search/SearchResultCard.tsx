@@ -1,21 +1,21 @@
 import { isThisYear } from "date-fns/isThisYear";
-import { parseISO } from "date-fns/parseISO";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FONTS, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
 import type { SearchResult } from "../../db/search";
+import { convertToPlainText } from "../../domain/companion/markdown";
 import { formatDate } from "../../domain/dateFormat";
 import { createExcerpt } from "../../domain/search/excerpt";
 import type { SearchPhrase } from "../../domain/search/searchQuery";
-import { truncateText } from "../../domain/text";
 import { useLocale } from "../../hooks/useDevice";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 
-const SPOKEN_EXCERPT_LENGTH = 160;
+/** At the default text size. Larger text gets more lines, so that the match stays visible. */
+const EXCERPT_LINE_COUNT = 3;
 
 const RESULT_KINDS = {
   message: { label: "Conversation", icon: "chatbubble-ellipses" },
@@ -32,15 +32,14 @@ export function SearchResultCard({ result, phrases }: SearchResultCardProps): Re
   const styles = useStyles();
   const router = useRouter();
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
 
   const { label, icon } = RESULT_KINDS[result.kind];
-  const date = parseISO(result.date);
-  const subtitle = `${label} · ${formatDate(date, isThisYear(date) ? "dayMonth" : "dayMonthYear", locale)}`;
-  const excerpt = createExcerpt(result.text, phrases);
-  const spokenExcerpt = truncateText(
-    excerpt.map(({ text }) => text).join(""),
-    SPOKEN_EXCERPT_LENGTH,
-  );
+  const dateStyle = isThisYear(result.date) ? "dayMonth" : "dayMonthYear";
+  const subtitle = `${label} · ${formatDate(result.date, dateStyle, locale)}`;
+  const plainText = result.isMarkdown ? convertToPlainText(result.text) : result.text;
+  const excerpt = createExcerpt(plainText, phrases);
+  const excerptText = excerpt.map(({ text }) => text).join("");
   const route =
     result.kind === "message"
       ? `/conversation/${result.parentId}?messageId=${result.id}`
@@ -48,8 +47,8 @@ export function SearchResultCard({ result, phrases }: SearchResultCardProps): Re
 
   return (
     <PressableCard
-      aria-label={`${result.title}, ${subtitle}, ${spokenExcerpt}`}
-      onPress={() => router.push(route)}
+      aria-label={`${result.title}, ${subtitle}, ${excerptText}`}
+      onPress={() => router.navigate(route)}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -63,7 +62,10 @@ export function SearchResultCard({ result, phrases }: SearchResultCardProps): Re
           </AppText>
         </View>
       </View>
-      <AppText color="textMuted" numberOfLines={3}>
+      <AppText
+        color="textMuted"
+        numberOfLines={Math.round(EXCERPT_LINE_COUNT * fontScale)}
+      >
         {excerpt.map(({ text, isMatch }, index) =>
           isMatch ? (
             <AppText key={index} color="accent" style={styles.match}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { formatCount } from "../../domain/text";
 import type { SearchOutcome } from "../../hooks/useSearch";
+import { AppText } from "../ui/AppText";
 import { SectionTitle } from "../ui/Section";
 import { SearchResultCard } from "./SearchResultCard";
 
@@ -27,6 +28,13 @@ export function SearchResults({
           {isTruncated ? `The newest ${resultCount}` : resultCount}
         </SectionTitle>
       }
+      ListFooterComponent={
+        isTruncated ? (
+          <AppText variant="caption" color="textMuted" align="center" style={styles.note}>
+            Add another word to find older entries.
+          </AppText>
+        ) : null
+      }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
@@ -39,4 +47,5 @@ export function SearchResults({
 
 const styles = StyleSheet.create({
   title: { marginTop: SPACING.sm, marginBottom: 10 },
+  note: { marginBottom: SPACING.lg },
 });
