@@ -1,7 +1,12 @@
 import { JOURNAL_LOGIN, openHome, openSignedIn } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
 import { clickButton } from "../support/clickButton";
-import { DESCRIPTION, openDreamEditor, writeDream } from "../support/dreams";
+import {
+  DESCRIPTION,
+  LONG_DESCRIPTION,
+  openDreamEditor,
+  writeDream,
+} from "../support/dreams";
 import { test } from "../support/fixtures";
 
 const LONG_TITLE =
@@ -79,6 +84,24 @@ test("interpretation states", async ({ page }) => {
   await clickButton(page, "Save");
   await scrollToText(page, /written for the earlier text/);
   await captureScreen(page, "dreams-detail-outdated");
+});
+
+test("failed second interpretation", async ({ page, context }) => {
+  await openSignedIn(page, JOURNAL_LOGIN);
+  await page.route("**/dreams/interpret", (route) => route.abort());
+  await page.getByRole("tab", { name: "Dreams" }).click();
+  await clickButton(page, /^One more room/);
+  await clickButton(page, "Edit dream");
+  await page.getByLabel("Title").fill(LONG_TITLE);
+  await page.getByLabel("What happened?").fill(LONG_DESCRIPTION);
+  await page.getByRole("checkbox", { name: "It keeps coming back" }).click();
+  await clickButton(page, "Interpret");
+  await page.getByText("Keep the earlier one").waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, "dreams-detail-failed-offline");
+  await context.setOffline(false);
+  await clickButton(page, "Back");
+  await captureScreen(page, "dreams-list-long-title");
 });
 
 test("full journal", async ({ page }) => {

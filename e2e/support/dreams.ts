@@ -2,6 +2,7 @@ import { clickButton } from "./clickButton";
 
 export const DESCRIPTION =
   "I was in my old flat and found a door behind the bookshelf. The room was full of morning light.";
+export const LONG_DESCRIPTION = `${DESCRIPTION}\n\n`.repeat(20);
 
 export async function openDreamEditor(page) {
   await page.getByRole("tab", { name: "Dreams" }).click();

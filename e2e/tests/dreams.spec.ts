@@ -1,6 +1,6 @@
 import { openHome } from "../support/accounts";
 import { clickButton } from "../support/clickButton";
-import { openDreamEditor, writeDream } from "../support/dreams";
+import { LONG_DESCRIPTION, openDreamEditor, writeDream } from "../support/dreams";
 import { expect, test } from "../support/fixtures";
 
 const SECTIONS = [
@@ -62,6 +62,14 @@ test("an invalid field scrolls into view on Save", async ({ page }) => {
   await clickButton(page, "Save");
 
   await expect(page.getByText("At least 20 characters")).toBeInViewport();
+});
+
+test("the interpretation of a long dream scrolls into view", async ({ page }) => {
+  await writeDream(page, "One more room", LONG_DESCRIPTION);
+
+  await clickButton(page, "Interpret");
+
+  await expect(page.getByRole("heading", { name: "Symbols" })).toBeInViewport();
 });
 
 test.describe("a dream logged in UTC+14", () => {

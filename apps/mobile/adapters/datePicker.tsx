@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import type { ComponentType, ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 export interface DatePickerOptions {
   value: Date;
@@ -53,6 +53,7 @@ export function Calendar({
       display="inline"
       themeVariant={colorScheme}
       onValueChange={(_event, date) => onChange(date)}
+      style={styles.calendar}
     />
   );
 }
@@ -61,3 +62,8 @@ export const deviceDatePicker: DatePicker =
   Platform.OS === "android"
     ? { kind: "dialog", openDialog }
     : { kind: "inline", Calendar };
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, so its parent cannot stretch it.
+  calendar: { alignSelf: "center" },
+});

@@ -1,23 +1,34 @@
 import {
+  and,
   between,
   count,
   desc,
   eq,
   inArray,
   isNotNull,
-  and,
   type SQL,
   sql,
 } from "drizzle-orm";
 import { type TimeRange, toCalendarDate } from "../domain/dreams/calendarDate";
 import type { DreamEntry, DreamSummary } from "../domain/dreams/dream";
-import type { DreamSymbols } from "../domain/patterns/symbols";
 import type { Database } from "./database";
-import { isCurrentInterpretation } from "./interpretations";
+import { IS_CURRENT_INTERPRETATION } from "./interpretations";
 import { dreams, interpretations } from "./schema/dreams";
 
 const EXCERPT_LENGTH = 240;
-const NEWEST_FIRST = [desc(dreams.dreamDate), desc(dreams.createdAt), desc(dreams.id)];
+
+/** The columns of `dreams_date_index`, which order the journal. */
+export const DREAM_ORDER_COLUMNS = [dreams.dreamDate, dreams.createdAt, dreams.id];
+
+const NEWEST_FIRST = DREAM_ORDER_COLUMNS.map(desc);
+
+/** Selects the dreams that are older ("<") or newer (">") than the given one. */
+export function compareDreamOrder(
+  operator: "<" | ">",
+  { dreamDate, createdAt, id }: DreamEntry | DreamSummary,
+): SQL {
+  return sql`${DREAM_ORDER_COLUMNS} ${sql.raw(operator)} ${[dreamDate, createdAt, id]}`;
+}
 
 export function isDreamInRange({ start, end }: TimeRange): SQL {
   return between(dreams.dreamDate, toCalendarDate(start), toCalendarDate(end));
@@ -42,9 +53,7 @@ export function listDreamSummaries(
   { after, limit }: DreamPage,
   dreamIds?: string[],
 ): DreamSummary[] {
-  const isAfterCursor = after
-    ? sql`(${dreams.dreamDate}, ${dreams.createdAt}, ${dreams.id}) < (${after.dreamDate}, ${after.createdAt}, ${after.id})`
-    : undefined;
+  const isAfterCursor = after ? compareDreamOrder("<", after) : undefined;
   return db
     .select({
       id: dreams.id,
@@ -57,35 +66,11 @@ export function listDreamSummaries(
       isInterpreted: isNotNull(interpretations.id).mapWith(Boolean),
     })
     .from(dreams)
-    .leftJoin(interpretations, isCurrentInterpretation(db))
+    .leftJoin(interpretations, IS_CURRENT_INTERPRETATION)
     .where(and(isAfterCursor, dreamIds && inArray(dreams.id, dreamIds)))
     .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .all();
-}
-
-/** Returns, newest first, the symbols of all dreams or of those in `range`. */
-export function listDreamSymbols(db: Database, range?: TimeRange): DreamSymbols[] {
-  return db
-    .select({
-      id: dreams.id,
-      wakeEmotion: dreams.wakeEmotion,
-      tags: dreams.tags,
-      symbols:
-        sql`(select json_group_array(value ->> 'symbol') from json_each(${interpretations.symbols}))`.mapWith(
-          dreams.tags,
-        ),
-    })
-    .from(dreams)
-    .leftJoin(interpretations, isCurrentInterpretation(db))
-    .where(range && isDreamInRange(range))
-    .orderBy(...NEWEST_FIRST)
-    .all()
-    .map(({ id, wakeEmotion, tags, symbols }) => ({
-      id,
-      wakeEmotion,
-      symbolNames: [...tags, ...symbols],
-    }));
 }
 
 /** Returns the tags of the newest `dreamCount` dreams, with repeats. */

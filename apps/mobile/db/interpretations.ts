@@ -1,45 +1,34 @@
 import type { DreamInterpretation } from "@stillmere/shared/api";
-import { and, desc, eq, ne, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/sqlite-core";
+import { and, desc, eq, ne, sql } from "drizzle-orm";
 import type { Interpretation } from "../domain/dreams/dream";
 import type { Database } from "./database";
 import { dreams, interpretations } from "./schema/dreams";
 
 /** Joins a dream to its newest finished interpretation. A restored export can add a second one. */
-export function isCurrentInterpretation(db: Database): SQL {
-  const candidates = alias(interpretations, "candidates");
-  const newestId = db
-    .select({ id: candidates.id })
-    .from(candidates)
-    .where(and(eq(candidates.dreamId, dreams.id), eq(candidates.status, "done")))
-    .orderBy(desc(candidates.createdAt))
-    .limit(1);
-  return eq(interpretations.id, newestId);
-}
+export const IS_CURRENT_INTERPRETATION = sql`${interpretations.id} = (
+  SELECT id FROM interpretations WHERE dream_id = ${dreams.id} AND status = 'done'
+  ORDER BY created_at DESC LIMIT 1)`;
 
-/** Returns the dream's newest interpretation that has `status`. */
-export function findInterpretation(
-  db: Database,
-  dreamId: string,
-  status: Interpretation["status"],
-): Interpretation | null {
-  const interpretation = db
+/** Returns the dream's interpretations of every status, newest first. */
+export function listInterpretations(db: Database, dreamId: string): Interpretation[] {
+  return db
     .select()
     .from(interpretations)
-    .where(and(eq(interpretations.dreamId, dreamId), eq(interpretations.status, status)))
+    .where(eq(interpretations.dreamId, dreamId))
     .orderBy(desc(interpretations.createdAt))
-    .get();
-  return interpretation ?? null;
+    .all();
+}
+
+export function deleteUnfinishedInterpretations(db: Database, dreamId: string): void {
+  db.delete(interpretations)
+    .where(and(eq(interpretations.dreamId, dreamId), ne(interpretations.status, "done")))
+    .run();
 }
 
 /** Replaces the dream's unfinished interpretations with `interpretation`. A finished one stays. */
 export function insertInterpretation(db: Database, interpretation: Interpretation): void {
-  const hasSameDream = eq(interpretations.dreamId, interpretation.dreamId);
   db.transaction((transaction) => {
-    transaction
-      .delete(interpretations)
-      .where(and(hasSameDream, ne(interpretations.status, "done")))
-      .run();
+    deleteUnfinishedInterpretations(transaction, interpretation.dreamId);
     transaction.insert(interpretations).values(interpretation).run();
   });
 }
@@ -76,8 +65,4 @@ export function failPendingInterpretations(
     .set({ status: "failed", updatedAt })
     .where(and(eq(interpretations.status, "pending"), hasDream))
     .run();
-}
-
-export function deleteInterpretation(db: Database, interpretationId: string): void {
-  db.delete(interpretations).where(eq(interpretations.id, interpretationId)).run();
 }

@@ -1,6 +1,6 @@
-import { formatISO } from "date-fns/formatISO";
 import { subDays } from "date-fns/subDays";
 import { and, between, desc, eq, gte, isNotNull } from "drizzle-orm";
+import { toCalendarDate } from "../domain/dreams/calendarDate";
 import type { RecentActivity } from "../domain/meditate/suggestion";
 import type { Database } from "./database";
 import { messages } from "./schema/conversations";
@@ -29,7 +29,7 @@ export function readRecentActivity(db: Database, now: Date): RecentActivity {
   const dream = db
     .select({ wakeEmotion: dreams.wakeEmotion })
     .from(dreams)
-    .where(eq(dreams.dreamDate, formatISO(now, { representation: "date" })))
+    .where(eq(dreams.dreamDate, toCalendarDate(now)))
     .orderBy(desc(dreams.createdAt))
     .limit(1)
     .get();

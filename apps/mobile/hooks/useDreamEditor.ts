@@ -49,7 +49,8 @@ export function useDreamEditor(session: DreamEditorSession): DreamEditorState {
   const save = useAccountMutation((_account, content: DreamContent) =>
     session.save(content),
   );
-  const { subscribe } = form;
+  const { subscribe, getFieldState, resetField } = form;
+  const isBlank = savedDream === null && !hasDraft;
 
   useEffect(
     () =>
@@ -62,6 +63,11 @@ export function useDreamEditor(session: DreamEditorSession): DreamEditorState {
       }),
     [subscribe, draftWriter, savedDream],
   );
+  // A blank form can stay open overnight, or be what is left of an earlier day's draft.
+  useEffect(() => {
+    if (isBlank && !getFieldState("dreamDate").isDirty)
+      resetField("dreamDate", { defaultValue: today });
+  }, [isBlank, today, getFieldState, resetField]);
   // Flushes on unmount and on each lifecycle change, because timers stop in the background.
   useEffect(() => draftWriter.flush, [draftWriter, lifecycleState]);
 

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useAccount } from "../context/AccountContext";
 import { findDreamDraft } from "../db/dreamDrafts";
 import { countDreams, listDreamSummaries, listRecentTags } from "../db/dreams";
 import { type DreamSummary, NEW_DREAM_DRAFT_ID } from "../domain/dreams/dream";
@@ -7,7 +8,10 @@ import {
   loadDreamDetails,
   removeDream,
 } from "../services/dreams/dreams";
-import { startInterpretation } from "../services/dreams/interpretation";
+import {
+  dismissFailedInterpretation,
+  startInterpretation,
+} from "../services/dreams/interpretation";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 import {
   type PagedRows,
@@ -35,10 +39,11 @@ export function useDreamCount(): UseQueryResult<number> {
 }
 
 export function useDreamDetails(dreamId: string): UseQueryResult<DreamDetails | null> {
+  const account = useAccount();
   return useDatabaseQuery({
     queryKey: ["dreams", "details", dreamId],
     tables: ["dreams", "interpretations"],
-    read: (db) => loadDreamDetails(db, dreamId),
+    read: () => loadDreamDetails(account, dreamId),
   });
 }
 
@@ -60,6 +65,10 @@ export function useHasDreamDraft(draftId = NEW_DREAM_DRAFT_ID): UseQueryResult<b
 
 export function useRemoveDream(): Mutation<string> {
   return useAccountMutation(removeDream);
+}
+
+export function useDismissFailedInterpretation(): Mutation<string> {
+  return useAccountMutation(dismissFailedInterpretation);
 }
 
 /** Interprets a dream. At the free limit it opens the paywall, and continues after a purchase. */

@@ -51,7 +51,7 @@ export function useRelatedDreams(dreamId: string): UseQueryResult<RelatedDreams>
 
 export function useOpenMatchingDreams(): (filter: DreamFilter) => void {
   const router = useRouter();
-  return (params) => router.push({ pathname: "/patterns/dreams", params });
+  return (params) => router.navigate({ pathname: "/patterns/dreams", params });
 }
 
 /** Resolves `filter` once, so that editing or deleting the referenced dream keeps the symbol. */

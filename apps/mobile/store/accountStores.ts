@@ -2,6 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Credentials } from "../domain/credentials";
 import type { Profile } from "../domain/profile/profile";
 import { createDownloadStore, type DownloadState } from "./downloadStore";
+import {
+  createInterpretationStore,
+  type InterpretationState,
+} from "./interpretationStore";
 import { createPasscodeStore, type PasscodeState } from "./passcodeStore";
 import { createPlaybackStore, type PlaybackState } from "./playbackStore";
 import { createReplyStore, type ReplyState } from "./replyStore";
@@ -21,6 +25,7 @@ export interface AccountStores {
   auth: StoreApi<AuthState>;
   profile: StoreApi<ProfileState>;
   downloads: StoreApi<DownloadState>;
+  interpretations: StoreApi<InterpretationState>;
   passcode: StoreApi<PasscodeState>;
   playback: StoreApi<PlaybackState>;
   replies: StoreApi<ReplyState>;
@@ -32,6 +37,7 @@ export function createAccountStores(credentials: Credentials): AccountStores {
     auth: createStore<AuthState>(() => ({ credentials, isTokenRejected: false })),
     profile: createStore<ProfileState>(() => ({ profile: null })),
     downloads: createDownloadStore(),
+    interpretations: createInterpretationStore(),
     passcode: createPasscodeStore(),
     playback: createPlaybackStore(),
     replies: createReplyStore(),

@@ -34,12 +34,12 @@ export default function DreamsScreen(): ReactNode {
             <IconButton
               icon="stats-chart-outline"
               label="Patterns"
-              onPress={() => router.push("/patterns")}
+              onPress={() => router.navigate("/patterns")}
             />
             <IconButton
               icon="search"
               label="Search"
-              onPress={() => router.push("/search")}
+              onPress={() => router.navigate("/search")}
             />
           </>
         }

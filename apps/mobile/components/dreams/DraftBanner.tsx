@@ -22,7 +22,7 @@ export function DraftBanner({ dreamId, style }: DraftBannerProps): ReactNode {
         icon="create-outline"
         tone="primary"
         message={dreamId ? "You have unsaved changes." : "You have an unfinished dream."}
-        action={{ label: "Continue", onPress: () => router.push(editorRoute) }}
+        action={{ label: "Continue", onPress: () => router.navigate(editorRoute) }}
       />
     </View>
   );

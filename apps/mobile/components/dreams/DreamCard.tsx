@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EMOTION_COLORS } from "../../constants/palettes";
 import { SPACING } from "../../constants/tokens";
 import { formatDreamDate } from "../../domain/dreams/calendarDate";
@@ -14,6 +14,9 @@ import { ChipGroup } from "../ui/Chip";
 import { IconTile } from "../ui/IconTile";
 import { EMOTION_ICONS } from "./emotionIcons";
 
+/** In a narrower window, at the default text size, the badges move below the excerpt. */
+const WIDE_LAYOUT_MIN_WIDTH = 375;
+
 interface DreamCardProps {
   dream: DreamSummary;
   now: Date;
@@ -21,6 +24,8 @@ interface DreamCardProps {
 
 export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
   const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_LAYOUT_MIN_WIDTH;
   const { title, wakeEmotion, isInterpreted, recurring } = dream;
   const date = formatDreamDate(dream.dreamDate, now, useLocale());
   const emotion = WAKE_EMOTION_LABELS[wakeEmotion];
@@ -31,11 +36,17 @@ export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
     isInterpreted && "Interpreted",
     recurring && "Recurring",
   ];
+  const badges = (isInterpreted || recurring) && (
+    <ChipGroup style={isWide && styles.badgeColumn}>
+      {isInterpreted && <Badge label="Interpreted" icon="sparkles" />}
+      {recurring && <Badge label="Recurring" icon="repeat" tone="accent" />}
+    </ChipGroup>
+  );
 
   return (
     <PressableCard
       aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={() => router.push(`/dream/${dream.id}`)}
+      onPress={() => router.navigate(`/dream/${dream.id}`)}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -48,16 +59,12 @@ export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
             {date} · {emotion}
           </AppText>
         </View>
+        {isWide && badges}
       </View>
       <AppText color="textMuted" numberOfLines={2}>
         {collapseWhitespace(dream.excerpt)}
       </AppText>
-      {(isInterpreted || recurring) && (
-        <ChipGroup>
-          {isInterpreted && <Badge label="Interpreted" icon="sparkles" />}
-          {recurring && <Badge label="Recurring" icon="repeat" tone="accent" />}
-        </ChipGroup>
-      )}
+      {!isWide && badges}
     </PressableCard>
   );
 }
@@ -66,4 +73,10 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   headerText: { flex: 1 },
+  badgeColumn: {
+    flexDirection: "column",
+    flexWrap: "nowrap",
+    alignItems: "flex-end",
+    gap: SPACING.xs,
+  },
 });

@@ -4,14 +4,8 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { useColors, useIsDarkScheme } from "../../context/PaletteContext";
-import {
-  formatDreamDate,
-  parseCalendarDate,
-  toCalendarDate,
-} from "../../domain/dreams/calendarDate";
-import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { parseCalendarDate, toCalendarDate } from "../../domain/dreams/calendarDate";
 import { useDatePicker } from "../../hooks/useDatePicker";
-import { useLocale } from "../../hooks/useDevice";
 import type { DreamForm } from "../../hooks/useDreamEditor";
 import { Button } from "../ui/Button";
 import { InlineError } from "../ui/InlineError";
@@ -20,12 +14,16 @@ import { Sheet } from "../ui/Sheet";
 
 interface DreamDateRowProps {
   control: DreamForm["control"];
+  dateLabel: string;
   maximumDate: string;
 }
 
-export function DreamDateRow({ control, maximumDate }: DreamDateRowProps): ReactNode {
+export function DreamDateRow({
+  control,
+  dateLabel,
+  maximumDate,
+}: DreamDateRowProps): ReactNode {
   const { field, fieldState } = useController({ control, name: "dreamDate" });
-  const dateLabel = formatDreamDate(field.value, useCurrentTime(), useLocale());
   const accentColor = useColors().primary;
   const colorScheme = useIsDarkScheme() ? "dark" : "light";
   const options = {

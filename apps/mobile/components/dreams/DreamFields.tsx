@@ -1,5 +1,9 @@
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
+import { formatDreamDate } from "../../domain/dreams/calendarDate";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useLocale } from "../../hooks/useDevice";
 import type { DreamForm } from "../../hooks/useDreamEditor";
 import { ListGroup } from "../ui/ListGroup";
 import { DreamDateRow } from "./DreamDateRow";
@@ -21,6 +25,8 @@ export function DreamFields({
   isNewDream,
   hasDraft,
 }: DreamFieldsProps): ReactNode {
+  const dreamDate = useWatch({ control, name: "dreamDate" });
+  const dateLabel = formatDreamDate(dreamDate, useCurrentTime(), useLocale());
   return (
     <>
       <DreamTextField
@@ -28,7 +34,7 @@ export function DreamFields({
         name="description"
         label="What happened?"
         placeholder="Anything you remember, in any order"
-        hint={hasDraft ? "Kept as a draft" : undefined}
+        hint={hasDraft ? `Draft · ${dateLabel}` : undefined}
         autoFocus={isNewDream}
         multiline
         scrollEnabled={false}
@@ -42,7 +48,7 @@ export function DreamFields({
       />
       <WakeEmotionField control={control} />
       <ListGroup>
-        <DreamDateRow control={control} maximumDate={maximumDate} />
+        <DreamDateRow control={control} dateLabel={dateLabel} maximumDate={maximumDate} />
         <RecurringRow control={control} />
       </ListGroup>
       <TagsField control={control} />

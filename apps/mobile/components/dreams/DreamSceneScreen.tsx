@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ComponentRef, ReactNode, Ref } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -19,6 +19,7 @@ const SCENE_HEIGHT = 176;
 const CONTENT_OFFSET = 84;
 
 interface DreamSceneScreenProps {
+  scrollRef: Ref<ComponentRef<typeof ScrollView>>;
   header: ReactNode;
   footer: ReactNode;
   children: ReactNode;
@@ -26,6 +27,7 @@ interface DreamSceneScreenProps {
 
 /** A scrolling screen under a lake scene, which fades out before text can cross it. */
 export function DreamSceneScreen({
+  scrollRef,
   header,
   footer,
   children,
@@ -53,7 +55,7 @@ export function DreamSceneScreen({
         />
       </Animated.View>
       {header}
-      <Animated.ScrollView onScroll={handleScroll}>
+      <Animated.ScrollView ref={scrollRef} onScroll={handleScroll}>
         <FadeIn entrance="screen" style={styles.content}>
           {children}
         </FadeIn>

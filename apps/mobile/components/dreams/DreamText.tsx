@@ -19,11 +19,9 @@ function describeWaking(emotion: DreamEntry["wakeEmotion"]): string {
 
 interface DreamTextProps {
   dream: DreamEntry;
-  /** Shown under the title, because a long description puts the skeleton out of view. */
-  isInterpreting: boolean;
 }
 
-export function DreamText({ dream, isInterpreting }: DreamTextProps): ReactNode {
+export function DreamText({ dream }: DreamTextProps): ReactNode {
   const date = formatDreamDate(dream.dreamDate, useCurrentTime(), useLocale());
   const titleVariant = dream.title.length > LONG_TITLE_LENGTH ? "sheetTitle" : "title";
   return (
@@ -34,11 +32,6 @@ export function DreamText({ dream, isInterpreting }: DreamTextProps): ReactNode 
         </AppText>
         <AppText variant="caption" color="textMuted">
           {date} · {describeWaking(dream.wakeEmotion)}
-          {isInterpreting && (
-            <AppText variant="caption" color="primary">
-              {" · Interpreting…"}
-            </AppText>
-          )}
         </AppText>
       </View>
       <AppText selectable>{dream.description}</AppText>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { formatCount } from "../../domain/text";
 import { useIsOnline } from "../../hooks/useDevice";
-import { useInterpretDream } from "../../hooks/useDreams";
+import { useDismissFailedInterpretation, useInterpretDream } from "../../hooks/useDreams";
 import { useRemainingQuota } from "../../hooks/useQuota";
 import type { DreamDetails } from "../../services/dreams/dreams";
 import { ConnectionNotice } from "../shell/ConnectionNotice";
@@ -26,10 +26,11 @@ const PROMPTS = {
     actionLabel: "Retry",
   },
   outdated: {
-    icon: "sparkles",
-    tone: "primary",
+    icon: "time",
+    tone: "accent",
     title: "You changed this dream",
-    message: "A new interpretation would replace the one below.",
+    message:
+      "The interpretation below was written for the earlier text. A new one would replace it.",
     actionLabel: "Interpret again",
   },
 } as const;
@@ -49,6 +50,7 @@ export function InterpretationPrompt({ details }: InterpretationPromptProps): Re
   const isOnline = useIsOnline();
   const quota = useRemainingQuota();
   const interpretDream = useInterpretDream();
+  const dismissFailure = useDismissFailedInterpretation();
   const kind = getPromptKind(details);
   if (!kind) return null;
 
@@ -59,6 +61,7 @@ export function InterpretationPrompt({ details }: InterpretationPromptProps): Re
       <ConnectionNotice offlineMessage="Offline. Connect to interpret." />
       <Button
         label={actionLabel}
+        variant={details.interpretation ? "soft" : "primary"}
         isDisabled={!isOnline}
         onPress={() => interpretDream.mutate(details.dream.id)}
       />
@@ -68,6 +71,13 @@ export function InterpretationPrompt({ details }: InterpretationPromptProps): Re
             ? `${formatCount(quota.interpretations, "free reflection")} left this week`
             : "Your next free reflection is on Monday"}
         </AppText>
+      )}
+      {kind === "failed" && details.interpretation && (
+        <Button
+          label="Keep the earlier one"
+          variant="plain"
+          onPress={() => dismissFailure.mutate(details.dream.id)}
+        />
       )}
     </ReflectionCard>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { FONTS, SPACING } from "../../constants/tokens";
 import type { Interpretation } from "../../domain/dreams/dream";
+import { formatSymbolName } from "../../domain/patterns/symbolName";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { ChipGroup } from "../ui/Chip";
@@ -23,7 +24,7 @@ export function InterpretationSections({
       <ReflectionCard icon="key" title="Symbols">
         {symbols.map(({ symbol, reflection }, index) => (
           <AppText key={index} selectable>
-            <AppText style={styles.symbol}>{symbol.replace(/\.?$/, ".")}</AppText>{" "}
+            <AppText style={styles.symbol}>{formatSymbolName(symbol)}.</AppText>{" "}
             {reflection}
           </AppText>
         ))}

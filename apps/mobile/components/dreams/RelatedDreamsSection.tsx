@@ -19,7 +19,7 @@ export function RelatedDreamsSection({ dreamId }: RelatedDreamsSectionProps): Re
   return (
     <>
       <SectionTitle style={styles.title}>Dreams that share a symbol</SectionTitle>
-      <SymbolChips symbols={related.sharedSymbols} />
+      <SymbolChips symbols={related.symbols} />
       {related.dreams.map((dream) => (
         <DreamCard key={dream.id} dream={dream} now={now} />
       ))}

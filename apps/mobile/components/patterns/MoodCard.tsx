@@ -31,11 +31,18 @@ export function MoodCard({ period, moodBuckets }: MoodCardProps): ReactNode {
     );
   }
 
+  const summary = `On average ${describeMeanMood(moodBuckets)}, from ${formatCount(tagCount, "mood tag")}`;
+  if (moodBuckets.filter(({ sampleCount }) => sampleCount > 0).length === 1) {
+    return (
+      <PatternCard
+        title="Mood"
+        summary={`${summary}. They are too close together to show a change over time.`}
+      />
+    );
+  }
+
   return (
-    <PatternCard
-      title="Mood"
-      summary={`On average ${describeMeanMood(moodBuckets)}, from ${formatCount(tagCount, "mood tag")}`}
-    >
+    <PatternCard title="Mood" summary={summary}>
       <View style={styles.row}>
         <View aria-hidden style={styles.axis}>
           {AXIS_MOODS.map((mood) => (

@@ -30,7 +30,7 @@ export function PatternsOverview({ patterns }: PatternsOverviewProps): ReactNode
         action={{
           label: "Log a dream",
           icon: "add",
-          onPress: () => router.push("/dream/edit"),
+          onPress: () => router.navigate("/dream/edit"),
         }}
       />
     );
@@ -49,7 +49,7 @@ export function PatternsOverview({ patterns }: PatternsOverviewProps): ReactNode
         />
         <TotalCard
           total={conversationCount}
-          label={conversationCount === 1 ? "reflection" : "reflections"}
+          label={conversationCount === 1 ? "conversation" : "conversations"}
         />
       </View>
       <AppText variant="caption" color="textMuted" align="center" style={styles.note}>

@@ -30,7 +30,7 @@ export function WeekCard(): ReactNode {
   return (
     <PressableCard
       aria-label={`Your week, ${summary}`}
-      onPress={() => router.push("/patterns?period=week")}
+      onPress={() => router.navigate("/patterns?period=week")}
       style={styles.card}
     >
       <View style={styles.text}>

@@ -1,9 +1,9 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { sub } from "date-fns/sub";
 import type { Cryptography } from "../../adapters/cryptography";
 import type { Database } from "../../db/database";
 import { TABLES } from "../../db/tables";
 import type { Credentials } from "../../domain/credentials";
+import { toCalendarDate } from "../../domain/dreams/calendarDate";
 import { truncateText } from "../../domain/text";
 import { SAMPLE_CONVERSATIONS, type SampleConversation } from "./sampleConversations";
 import { SAMPLE_DREAMS, type SampleDream } from "./sampleDreams";
@@ -53,7 +53,7 @@ function insertDream(db: Database, sample: SampleDream, createId: CreateId): voi
   const { daysAgo, interpretation, ...content } = sample;
   const timestamps = createTimestamps(daysAgo);
   const dreamId = createId();
-  const dreamDate = lightFormat(timestamps.createdAt, "yyyy-MM-dd");
+  const dreamDate = toCalendarDate(new Date(timestamps.createdAt));
 
   db.insert(TABLES.dreams)
     .values({

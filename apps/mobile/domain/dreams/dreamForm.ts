@@ -8,13 +8,10 @@ import {
   WakeEmotion,
 } from "@stillmere/shared/schemas";
 import * as z from "zod";
-import { collapseWhitespace, countCharacters, truncateText } from "../text";
+import { collapseWhitespace, countCharacters } from "../text";
 import type { DreamContent } from "./dream";
+import { deriveTitle } from "./dreamTitle";
 import { formatTags, parseTags } from "./tags";
-
-const DERIVED_TITLE_WORD_COUNT = 6;
-const DERIVED_TITLE_MAX_LENGTH = 40;
-const TRAILING_PUNCTUATION = /[\s.,;:–—-]+$/;
 
 export const DREAM_LIMITS = {
   title: interpretDreamRequestTitleMax,
@@ -23,17 +20,6 @@ export const DREAM_LIMITS = {
 };
 
 export type DreamFormValues = Omit<DreamContent, "tags"> & { tags: string };
-
-/** Returns the first words of `description`, up to the end of its first sentence. */
-export function deriveTitle(description: string): string {
-  const words = collapseWhitespace(description)
-    .split(" ", DERIVED_TITLE_WORD_COUNT)
-    .join(" ");
-  // Three lowercase letters before the full stop exclude abbreviations such as "Mrs.".
-  const sentence = words.replace(/([a-z]{3}[.!?]) .*/, "$1");
-  const title = truncateText(sentence, DERIVED_TITLE_MAX_LENGTH);
-  return title.replace(TRAILING_PUNCTUATION, "") || "Untitled dream";
-}
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,4 +1,4 @@
-import { getSymbolKey } from "../patterns/symbols";
+import { getSymbolKey } from "../patterns/symbolName";
 import { collapseWhitespace, foldText } from "../text";
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -14,7 +14,7 @@ function splitTags(tagText: string): string[] {
 function removeRepeatedTags(tags: string[]): string[] {
   const tagsByKey = new Map<string, string>();
   for (const tag of new Set(tags)) {
-    const key = getSymbolKey(tag);
+    const key = tag.toLowerCase();
     if (!tagsByKey.has(key)) tagsByKey.set(key, tag);
   }
   return [...tagsByKey.values()];

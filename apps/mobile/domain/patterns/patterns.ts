@@ -5,7 +5,7 @@ import {
 import { MOOD_LABELS, moodSchema } from "../companion/mood";
 import { formatCount, truncateText } from "../text";
 import { type Bucket, describePeriod, type Period, sumBuckets } from "./period";
-import type { DreamSymbols, SymbolGroup } from "./symbols";
+import type { DreamSymbols, RecurringSymbol } from "./symbols";
 
 const SUMMARY_EMOTION_COUNT = 3;
 const SUMMARY_SYMBOL_COUNT = 5;
@@ -21,7 +21,7 @@ export interface Patterns {
   /** Each `total` is in seconds. */
   listeningBuckets: Bucket[];
   emotionCounts: EmotionCount[];
-  recurringSymbols: SymbolGroup[];
+  recurringSymbols: RecurringSymbol[];
   dreamCount: number;
   conversationCount: number;
 }
@@ -72,7 +72,7 @@ export function summarizePatterns(patterns: Patterns): string | null {
     .map(({ emotion, dreamCount }) => `${emotion} (${dreamCount} dreams)`);
   const symbols = patterns.recurringSymbols
     .slice(0, SUMMARY_SYMBOL_COUNT)
-    .map(({ label, dreamIds }) => `${label} (${dreamIds.length} dreams)`);
+    .map(({ label, dreamCount }) => `${label} (${dreamCount} dreams)`);
 
   const sentences = [
     moodCount > 0 &&

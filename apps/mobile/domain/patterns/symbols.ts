@@ -1,72 +1,70 @@
 import type { DreamEntry } from "../dreams/dream";
-import { collapseWhitespace, foldText } from "../text";
+import { formatSymbolLabel, getSymbolKey } from "./symbolName";
 
 export interface DreamSymbols extends Pick<DreamEntry, "id" | "wakeEmotion"> {
   /** The dream's tags, followed by the symbols of its interpretation. */
   symbolNames: string[];
 }
 
-/** Identifies a symbol without its text, so that it can be a route parameter. */
-interface SymbolReference {
-  dreamId: string;
-  symbolIndex: number;
-}
-
-export interface SymbolGroup {
+export interface SymbolOccurrence {
   key: string;
   label: string;
-  reference: SymbolReference;
+  /** Identifies the symbol without its text, so that it can be a route parameter. */
+  reference: { dreamId: string; symbolIndex: number };
+}
+
+export interface RecurringSymbol extends SymbolOccurrence {
+  dreamCount: number;
+}
+
+/** Returns each of the dream's symbols once, also when a tag repeats it. */
+function listOccurrences({ id, symbolNames }: DreamSymbols): SymbolOccurrence[] {
+  return symbolNames
+    .map((name, symbolIndex) => ({
+      key: getSymbolKey(name),
+      label: formatSymbolLabel(name),
+      reference: { dreamId: id, symbolIndex },
+    }))
+    .filter(
+      ({ key }, index, all) => all.findIndex((other) => other.key === key) === index,
+    );
+}
+
+/** Returns the most frequent symbol first. Its shortest spelling is its label: "Door", not "Doors". */
+export function findRecurringSymbols(dreams: DreamSymbols[]): RecurringSymbol[] {
+  const symbolsByKey = new Map<string, RecurringSymbol>();
+  for (const occurrence of dreams.flatMap(listOccurrences)) {
+    const symbol = symbolsByKey.get(occurrence.key) ?? { ...occurrence, dreamCount: 0 };
+    const shortest = occurrence.label.length < symbol.label.length ? occurrence : symbol;
+    symbolsByKey.set(symbol.key, { ...shortest, dreamCount: symbol.dreamCount + 1 });
+  }
+  return [...symbolsByKey.values()]
+    .filter(({ dreamCount }) => dreamCount > 1)
+    .sort((first, second) => second.dreamCount - first.dreamCount);
+}
+
+export interface SharedSymbols {
+  symbols: SymbolOccurrence[];
+  /** The dreams that have one of `symbols`. The one that has the most comes first. */
   dreamIds: string[];
 }
 
-const LEADING_ARTICLE = /^(?:an?|the) /i;
+/** Returns the symbols of `dream` that also occur in `otherDreams`. */
+export function findSharedSymbols(
+  dream: DreamSymbols,
+  otherDreams: DreamSymbols[],
+): SharedSymbols {
+  const ownSymbols = listOccurrences(dream);
+  const matches = otherDreams
+    .map(({ id, symbolNames }) => {
+      const keys = symbolNames.map(getSymbolKey);
+      return { id, symbols: ownSymbols.filter(({ key }) => keys.includes(key)) };
+    })
+    .filter(({ symbols }) => symbols.length > 0)
+    .sort((first, second) => second.symbols.length - first.symbols.length);
 
-/**
- * Returns a stem that a noun shares with its regular plural. The singular is shortened too,
- * because spelling does not separate "bus-es" from "house-s", or "bab-ies" from "movie-s".
- */
-function stemNoun(word: string): string {
-  return word
-    .replace(/([^s])s$/, "$1")
-    .replace(/(s|x|z|ch|sh|o)e$/, "$1")
-    .replace(/([^s])s$/, "$1")
-    .replace(/ie$/, "y");
-}
-
-function removeArticle(name: string): string {
-  return collapseWhitespace(name).replace(LEADING_ARTICLE, "");
-}
-
-/** Names that differ only in case, accents, a leading article or a regular plural share a key. */
-export function getSymbolKey(name: string): string {
-  return foldText(removeArticle(name)).split(" ").map(stemNoun).join(" ");
-}
-
-export function formatSymbolLabel(name: string): string {
-  return removeArticle(name).replace(/^./u, (letter) => letter.toUpperCase());
-}
-
-/** Returns the most frequent group first. A group's label comes from its first occurrence. */
-export function groupSymbols(dreams: Omit<DreamSymbols, "wakeEmotion">[]): SymbolGroup[] {
-  const groups = new Map<string, SymbolGroup>();
-  for (const { id: dreamId, symbolNames } of dreams) {
-    symbolNames.forEach((name, symbolIndex) => {
-      const key = getSymbolKey(name);
-      const group = groups.get(key) ?? {
-        key,
-        label: formatSymbolLabel(name),
-        reference: { dreamId, symbolIndex },
-        dreamIds: [],
-      };
-      if (group.dreamIds.at(-1) !== dreamId) group.dreamIds.push(dreamId);
-      groups.set(key, group);
-    });
-  }
-  return [...groups.values()].sort(
-    (first, second) => second.dreamIds.length - first.dreamIds.length,
-  );
-}
-
-export function findRecurringSymbols(dreams: DreamSymbols[]): SymbolGroup[] {
-  return groupSymbols(dreams).filter((group) => group.dreamIds.length > 1);
+  return {
+    symbols: [...new Set(matches.flatMap(({ symbols }) => symbols))],
+    dreamIds: matches.map(({ id }) => id),
+  };
 }

@@ -1,7 +1,6 @@
-import type { Database } from "../../db/database";
 import { deleteDreamDraft } from "../../db/dreamDrafts";
 import { deleteDream, findDream, upsertDream } from "../../db/dreams";
-import { findInterpretation } from "../../db/interpretations";
+import { listInterpretations } from "../../db/interpretations";
 import {
   type DreamContent,
   type DreamEntry,
@@ -13,6 +12,7 @@ import { getCurrentTimestamp } from "../../domain/timestamp";
 import { openSupportSheet } from "../overlays";
 import { invalidateTables } from "../queryClient";
 import type { Account } from "../runtime";
+import { isInterpretationPending } from "./interpretation";
 
 export interface DreamDetails {
   dream: DreamEntry;
@@ -23,17 +23,19 @@ export interface DreamDetails {
   hasFailedRequest: boolean;
 }
 
-export function loadDreamDetails(db: Database, dreamId: string): DreamDetails | null {
-  const dream = findDream(db, dreamId);
+export function loadDreamDetails(account: Account, dreamId: string): DreamDetails | null {
+  const dream = findDream(account.db, dreamId);
   if (!dream) return null;
-  const interpretation = findInterpretation(db, dreamId, "done");
+  const rows = listInterpretations(account.db, dreamId);
+  const interpretation = rows.find(({ status }) => status === "done") ?? null;
+  const isInterpreting = isInterpretationPending(account, dreamId);
   return {
     dream,
     interpretation,
     isOutdated:
       interpretation !== null && interpretation.sourceDescription !== dream.description,
-    isInterpreting: findInterpretation(db, dreamId, "pending") !== null,
-    hasFailedRequest: findInterpretation(db, dreamId, "failed") !== null,
+    isInterpreting,
+    hasFailedRequest: !isInterpreting && rows.some(({ status }) => status !== "done"),
   };
 }
 

@@ -2,9 +2,8 @@ import type { InterpretDreamRequest } from "@stillmere/shared/api";
 import { findDream } from "../../db/dreams";
 import {
   completeInterpretation,
-  deleteInterpretation,
+  deleteUnfinishedInterpretations,
   failPendingInterpretations,
-  findInterpretation,
   insertInterpretation,
 } from "../../db/interpretations";
 import { listMemoryNoteTexts } from "../../db/memoryNotes";
@@ -25,6 +24,24 @@ import type { Account } from "../runtime";
 
 export type InterpretationStart = "pending" | "flagged" | "limit_reached";
 
+export function isInterpretationPending(account: Account, dreamId: string): boolean {
+  return account.stores.interpretations.getState().pendingDreamIds.includes(dreamId);
+}
+
+function setPending(account: Account, dreamId: string, isPending: boolean): void {
+  account.stores.interpretations.setState(({ pendingDreamIds }) => ({
+    pendingDreamIds: isPending
+      ? [...pendingDreamIds, dreamId]
+      : pendingDreamIds.filter((id) => id !== dreamId),
+  }));
+  invalidateTables(account, ["interpretations"]);
+}
+
+export function dismissFailedInterpretation(account: Account, dreamId: string): void {
+  deleteUnfinishedInterpretations(account.db, dreamId);
+  invalidateTables(account, ["interpretations"]);
+}
+
 /** Requests an interpretation of a saved dream. The request does not depend on any screen. */
 export function startInterpretation(
   account: Account,
@@ -38,16 +55,20 @@ export function startInterpretation(
     openSupportSheet(account.runtime);
     return "flagged";
   }
-  if (findInterpretation(account.db, dreamId, "pending")) return "pending";
+  if (isInterpretationPending(account, dreamId)) return "pending";
   if (!isDeviceOnline(account.runtime)) throw new RequestError("offline");
   const reservation = reserveQuota(account, "interpretation");
   if (!reservation) return "limit_reached";
 
+  setPending(account, dreamId, true);
   runInBackground(
     account.runtime,
     requestInterpretation(account, dream, reservation)
       .catch((error: unknown) => recordFailure(account, dreamId, error))
-      .finally(reservation.release),
+      .finally(() => {
+        reservation.release();
+        setPending(account, dreamId, false);
+      }),
   );
   return "pending";
 }
@@ -59,29 +80,27 @@ async function requestInterpretation(
 ): Promise<void> {
   const interpretation = createPendingInterpretation(account, dream);
   insertInterpretation(account.db, interpretation);
-  invalidateTables(account, ["interpretations"]);
 
   const response = await account.api.interpretDream(buildRequest(account, dream));
   if ("flagged" in response) {
     openSupportSheet(account.runtime);
-    deleteInterpretation(account.db, interpretation.id);
-  } else {
+    deleteUnfinishedInterpretations(account.db, dream.id);
+  } else if (findDream(account.db, dream.id)) {
     completeInterpretation(account.db, interpretation, response, getCurrentTimestamp());
     reservation.commit();
     account.runtime.dependencies.accessibility.announce(
       "Your dream reflection is ready.",
     );
   }
-  invalidateTables(account, ["interpretations"]);
 }
 
 function recordFailure(account: Account, dreamId: string, error: unknown): void {
   // The database is closed. `recoverInterruptedInterpretations` fails the row at the next sign-in.
   if (account.signal.aborted) return;
   reportError(account.runtime, error);
+  if (!findDream(account.db, dreamId)) return;
   showToast(account.runtime, `Your dream wasn't interpreted. ${describeError(error)}`);
   failPendingInterpretations(account.db, getCurrentTimestamp(), dreamId);
-  invalidateTables(account, ["interpretations"]);
 }
 
 function createPendingInterpretation(

@@ -1,17 +1,20 @@
 import type { WakeEmotion } from "@stillmere/shared/api";
 import type { Database } from "../../db/database";
-import { listDreamSummaries, listDreamSymbols } from "../../db/dreams";
+import { findDream, listDreamSummaries } from "../../db/dreams";
+import {
+  findDreamSymbols,
+  listAdjacentDreamSymbols,
+  listDreamSymbols,
+} from "../../db/dreamSymbols";
 import { type DreamSummary, WAKE_EMOTION_LABELS } from "../../domain/dreams/dream";
 import type { DreamFilter } from "../../domain/patterns/dreamFilter";
 import { getPeriodRange, type Period } from "../../domain/patterns/period";
-import {
-  findRecurringSymbols,
-  formatSymbolLabel,
-  getSymbolKey,
-  type SymbolGroup,
-} from "../../domain/patterns/symbols";
+import { formatSymbolLabel, getSymbolKey } from "../../domain/patterns/symbolName";
+import { findSharedSymbols, type SymbolOccurrence } from "../../domain/patterns/symbols";
 
 const RELATED_DREAM_COUNT = 3;
+/** A dream is compared with this many on each side, so that opening it takes bounded time. */
+const ADJACENT_DREAM_COUNT = 200;
 
 /** A `DreamFilter` that no longer depends on the dream that it referenced. */
 export type DreamCriteria = { label: string; period?: Period } & (
@@ -26,8 +29,7 @@ export function resolveDreamFilter(
   if ("emotion" in filter)
     return { ...filter, label: WAKE_EMOTION_LABELS[filter.emotion] };
 
-  const dream = listDreamSymbols(db).find(({ id }) => id === filter.dreamId);
-  const name = dream?.symbolNames[filter.symbolIndex];
+  const name = findDreamSymbols(db, filter.dreamId)?.symbolNames[filter.symbolIndex];
   if (name === undefined) return null;
   return {
     period: filter.period,
@@ -51,18 +53,20 @@ export function listMatchingDreamIds(
 }
 
 export interface RelatedDreams {
-  sharedSymbols: SymbolGroup[];
-  /** The newest few of the other dreams that have one of `sharedSymbols`. */
+  symbols: SymbolOccurrence[];
+  /** The few other dreams that have the most of `symbols`, newest first. */
   dreams: DreamSummary[];
 }
 
 export function loadRelatedDreams(db: Database, dreamId: string): RelatedDreams {
-  const sharedSymbols = findRecurringSymbols(listDreamSymbols(db)).filter((group) =>
-    group.dreamIds.includes(dreamId),
-  );
-  const otherDreamIds = sharedSymbols.flatMap((group) =>
-    group.dreamIds.filter((id) => id !== dreamId).slice(0, RELATED_DREAM_COUNT),
+  const dream = findDream(db, dreamId);
+  const dreamSymbols = findDreamSymbols(db, dreamId);
+  if (!dream || !dreamSymbols?.symbolNames.length) return { symbols: [], dreams: [] };
+
+  const { symbols, dreamIds } = findSharedSymbols(
+    dreamSymbols,
+    listAdjacentDreamSymbols(db, dream, ADJACENT_DREAM_COUNT),
   );
   const page = { after: null, limit: RELATED_DREAM_COUNT };
-  return { sharedSymbols, dreams: listDreamSummaries(db, page, otherDreamIds) };
+  return { symbols, dreams: listDreamSummaries(db, page, dreamIds.slice(0, page.limit)) };
 }

@@ -1,5 +1,5 @@
 import type { Database } from "../../db/database";
-import { listDreamSymbols } from "../../db/dreams";
+import { listDreamSymbols } from "../../db/dreamSymbols";
 import {
   countActiveConversations,
   listDreamSamples,

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { TABLES } from "../../../db/tables";
 import { addDream, DESCRIPTION } from "../../support/dreamData";
+import { getDescriptionField, writeDream } from "../../support/dreamEditor";
 import { phone } from "../../support/fixtures";
 import {
-  advanceTime,
   enterText,
   pressControl,
   renderApp,
@@ -20,13 +20,6 @@ beforeEach(async () => {
 });
 
 const listDreams = () => account.db.select().from(TABLES.dreams).all();
-const getDescriptionField = () => screen.getByLabelText("What happened?");
-
-async function writeDream(description = DESCRIPTION) {
-  await renderApp({ route: "/dreams" });
-  await pressControl("Log a dream");
-  await enterText("What happened?", description);
-}
 
 describe("saving a dream", () => {
   it("acceptance 4: a 10-character description is refused", async () => {
@@ -101,6 +94,12 @@ describe("saving a dream", () => {
 });
 
 describe("the date and tags", () => {
+  async function resumeOnNextDay() {
+    await setLifecycleState("background");
+    jest.setSystemTime(new Date(2027, 0, 9, 3));
+    await setLifecycleState("active");
+  }
+
   it("shows the picked date", async () => {
     await writeDream();
     await pressControl("Dream date, Today");
@@ -122,6 +121,28 @@ describe("the date and tags", () => {
     );
   });
 
+  it("keeps a date that was picked before any text", async () => {
+    await writeDream("");
+    await pressControl("Dream date, Today");
+    await simulateEvent(() => phone.datePicker.selectDate(new Date(2027, 0, 4)));
+
+    await resumeOnNextDay();
+
+    expect(
+      screen.getByText("Mon 4 Jan", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it("uses the new day when the blank editor stayed open overnight", async () => {
+    await writeDream("");
+    await resumeOnNextDay();
+
+    await enterText("What happened?", DESCRIPTION);
+    await pressControl("Save");
+
+    expect(listDreams()).toMatchObject([{ dreamDate: "2027-01-09" }]);
+  });
+
   it("completes a tag from an earlier dream", async () => {
     addDream(account, { tags: ["water", "train"] });
     await writeDream();
@@ -130,104 +151,5 @@ describe("the date and tags", () => {
     await pressControl("Add tag water");
 
     expect(screen.getByLabelText("Tags")).toHaveProp("value", "house, water, ");
-  });
-});
-
-describe("the draft", () => {
-  it("survives a killed app after one second, even under 20 characters", async () => {
-    await writeDream("A red door");
-    await advanceTime(1000);
-
-    await renderApp({ route: "/dream/edit" });
-
-    expect(getDescriptionField()).toHaveDisplayValue("A red door");
-  });
-
-  it("is written during continuous typing", async () => {
-    await writeDream("A");
-    for (const text of ["A r", "A re", "A red", "A red d", "A red do"]) {
-      await advanceTime(200);
-      await fireEvent.changeText(getDescriptionField(), text);
-    }
-
-    await renderApp({ route: "/dream/edit" });
-
-    expect(getDescriptionField()).toHaveDisplayValue(/^A re/);
-  });
-
-  it("is written at once when the app moves to the background", async () => {
-    await writeDream("A red door");
-    await setLifecycleState("background");
-
-    await renderApp({ route: "/dream/edit" });
-
-    expect(getDescriptionField()).toHaveDisplayValue("A red door");
-  });
-
-  it("is offered in the list after the editor closes", async () => {
-    await writeDream("A red door");
-    await pressControl("Close");
-
-    await pressControl("Continue");
-
-    expect(getDescriptionField()).toHaveDisplayValue("A red door");
-  });
-
-  it("announces a full disk once while typing continues", async () => {
-    await writeDream("A red");
-    phone.databaseStorage.setReadOnly(true);
-
-    await advanceTime(1000);
-    await enterText("What happened?", "A red door");
-    await advanceTime(1000);
-
-    expect(screen.getByText(/^Your draft couldn't be kept/)).toBeVisible();
-    expect(phone.accessibility.announce).toHaveBeenCalledTimes(1);
-  });
-
-  it("is removed by Save", async () => {
-    await writeDream();
-    await pressControl("Save");
-    await advanceTime(1000);
-
-    await pressControl("Log a dream");
-
-    expect(getDescriptionField()).toHaveDisplayValue("");
-  });
-
-  it("is removed by a confirmed Discard", async () => {
-    await writeDream("A red door");
-    await advanceTime(1000);
-
-    await pressControl("Discard");
-    await pressControl("Discard draft");
-    await renderApp({ route: "/dream/edit" });
-
-    expect(getDescriptionField()).toHaveDisplayValue("");
-  });
-
-  it("is written again after a Discard", async () => {
-    await writeDream("A red door");
-    await pressControl("Discard");
-    await pressControl("Discard draft");
-
-    await enterText("What happened?", "A blue boat");
-    await advanceTime(1000);
-    await renderApp({ route: "/dream/edit" });
-
-    expect(getDescriptionField()).toHaveDisplayValue("A blue boat");
-  });
-
-  it("holds the edits of a saved dream without changing the dream", async () => {
-    const dream = addDream(account);
-    await renderApp({ route: `/dream/edit?id=${dream.id}` });
-    await enterText("What happened?", "An edit");
-    await advanceTime(1000);
-
-    await renderApp({ route: `/dream/${dream.id}` });
-    await pressControl("Continue");
-
-    expect(getDescriptionField()).toHaveDisplayValue("An edit");
-    expect(listDreams()).toEqual([dream]);
   });
 });

@@ -32,6 +32,15 @@ describe("with too little data", () => {
 
     expect(screen.getByText(/^Not enough mood tags yet/)).toBeVisible();
   });
+
+  it("gives only the average for tags from one day", async () => {
+    for (const mood of [1, 2, 3]) addMoodTag(account, mood, new Date());
+
+    await renderApp({ route: "/patterns" });
+
+    expect(screen.getByText(/^On average low, from 3 mood tags/)).toBeVisible();
+    expect(screen.queryByRole("img", { name: /^Mood over time/ })).toBeNull();
+  });
 });
 
 describe("with entries, offline", () => {
@@ -53,14 +62,6 @@ describe("with entries, offline", () => {
     addMoodTag(account, 3, new Date(2027, 0, 4, 22));
     addMoodTag(account, 5, new Date(2027, 0, 7, 12));
     addListeningTime(account, 600, new Date(2027, 0, 5, 7));
-  });
-
-  it("groups the journal by month", async () => {
-    await renderApp({ route: "/dreams" });
-
-    for (const name of ["January", "December 2026", "June 2026"]) {
-      expect(screen.getByRole("heading", { name })).toBeVisible();
-    }
   });
 
   it.each([
@@ -103,7 +104,7 @@ describe("with entries, offline", () => {
     await renderApp({ route: "/dreams" });
     await pressControl(/^The gate/);
 
-    await pressControl("Door, 3 dreams");
+    await pressControl("Door, all dreams");
 
     expect(screen.getByText(/your whole journal/)).toBeVisible();
     expect(screen.getByRole("button", { name: /^The gate/ })).toBeVisible();

@@ -3,9 +3,9 @@ import fc from "fast-check";
 import {
   createDreamFormSchema,
   createEmptyDream,
-  deriveTitle,
   toFormValues,
 } from "../../../domain/dreams/dreamForm";
+import { deriveTitle } from "../../../domain/dreams/dreamTitle";
 
 const TODAY = "2027-01-08";
 
@@ -53,6 +53,15 @@ describe("deriveTitle", () => {
     ["I was in my old flat, and it rained", "I was in my old flat"],
     ["A red door. It would not open.", "A red door"],
     ["Mrs. Hill was\non the train again", "Mrs. Hill was on the train"],
+    ["I was at school, and the bell rang", "I was at school"],
+    [
+      "Something enormous followed grandmother through corridors",
+      "Something enormous followed grandmother",
+    ],
+    [
+      "Extraordinary underwater creatures surrounded me",
+      "Extraordinary underwater creatures",
+    ],
     ["海".repeat(100), "海".repeat(40)],
     [".".repeat(20), "Untitled dream"],
   ])("titles description %#", (description, expectedTitle) => {

@@ -31,7 +31,7 @@ const isSupportOpen = () => account.runtime.stores.overlay.getState().isSupportS
 async function interpretDream(dream) {
   startInterpretation(account, dream.id);
   await flushRequests();
-  return loadDreamDetails(account.db, dream.id);
+  return loadDreamDetails(account, dream.id);
 }
 
 describe("the request", () => {
@@ -83,6 +83,29 @@ describe("the request", () => {
     await flushRequests();
 
     expect(account.db.select().from(TABLES.interpretations).all()).toEqual([]);
+  });
+
+  it("does not announce the result for a dream that was deleted meanwhile", async () => {
+    const dream = addDream(account);
+    startInterpretation(account, dream.id);
+
+    removeDream(account, dream.id);
+    await flushRequests();
+
+    expect(phone.accessibility.announce).not.toHaveBeenCalled();
+  });
+
+  it("ends as failed when the disk fills meanwhile", async () => {
+    const dream = addDream(account);
+    startInterpretation(account, dream.id);
+
+    phone.databaseStorage.setReadOnly(true);
+    await flushRequests();
+
+    expect(loadDreamDetails(account, dream.id)).toMatchObject({
+      isInterpreting: false,
+      hasFailedRequest: true,
+    });
   });
 
   it("reports no error when the account closes meanwhile", async () => {
