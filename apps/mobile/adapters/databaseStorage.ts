@@ -4,7 +4,10 @@ import { createConnection, type DatabaseConnection } from "./sqliteConnection";
 
 export interface DatabaseStorage {
   exists(name: string): boolean;
-  /** Opens or creates the database. `hexKey` is a 256-bit SQLCipher raw key. */
+  /**
+   * Opens or creates the database. `hexKey` is a 256-bit SQLCipher raw key. With a wrong key,
+   * this succeeds and the first query fails.
+   */
   open(name: string, hexKey: string): Promise<DatabaseConnection>;
   /** Keeps the database's files under another name, so that `name` can be created again. */
   archive(name: string): void;
@@ -12,7 +15,7 @@ export interface DatabaseStorage {
   remove(name: string): Promise<void>;
 }
 
-// Each database has its own directory, so that one rename moves it with its WAL file.
+// Each database has its own directory, so that it moves atomically with its WAL file.
 function getDirectory(...pathSegments: string[]): Directory {
   return new Directory(Paths.document, "SQLite", ...pathSegments);
 }
@@ -32,7 +35,10 @@ export const deviceDatabaseStorage: DatabaseStorage = {
   },
 
   archive(name) {
-    getDirectory(name).rename(`${name}.archived-${Date.now()}`);
+    const archiveDirectory = getDirectory(`${name}.archived-${Date.now()}`);
+    archiveDirectory.create();
+    // On Android 7, `rename` leaves a directory's files in place and reports no error.
+    getDirectory(name).moveSync(archiveDirectory);
   },
 
   remove(name) {

@@ -28,8 +28,8 @@ export async function openAccountDatabase(
   if (storedKey !== null) return databaseStorage.open(userId, storedKey);
 
   if (databaseStorage.exists(userId)) {
-    databaseStorage.archive(userId);
     await settings.set(hasArchivedDatabaseSetting, true);
+    databaseStorage.archive(userId);
   }
   const newKey = cryptography.createRandomHex(KEY_BYTE_COUNT);
   await secureStorage.setItem(getKeyName(userId), newKey);
