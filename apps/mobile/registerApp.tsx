@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import type { AppDependencies } from "./adapters/dependencies";
 import { AppProviders } from "./components/shell/AppProviders";
 import { createRuntime } from "./services/runtime";
+import { startApp } from "./services/startApp";
 
 const routes = require.context("./app");
 
@@ -20,5 +21,7 @@ export function registerApp(dependencies: AppDependencies): void {
   }
 
   void preventAutoHideAsync();
+  // Not an effect: Android mounts `App` again in the same process when it recreates the activity.
+  void startApp(runtime);
   registerRootComponent(App);
 }

@@ -1,3 +1,4 @@
+import { openHome } from "../support/accounts";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 
@@ -7,11 +8,32 @@ test("unknown route", async ({ page }) => {
   await captureScreen(page, "shell-not-found");
 });
 
-test("startup failure", async ({ context }) => {
-  // The `page` fixture would fail on the crash report that this state logs.
+/** Replaces the `page` fixture, which fails on the crash report that these states log. */
+async function openUncheckedPage(context) {
   const page = await context.newPage();
+  await page.routeWebSocket(/./, () => undefined);
+  return page;
+}
+
+async function hideErrorOverlay(page) {
+  await page.addStyleTag({ content: "body > :not(#root) { display: none }" });
+}
+
+test("startup failure", async ({ context }) => {
+  const page = await openUncheckedPage(context);
   await page.addInitScript(() => localStorage.setItem("settings.device", "{"));
   await page.goto("/");
-  await page.getByText("couldn't open your writing").waitFor();
+  await page.getByText("Your writing didn't open").waitFor();
+  await hideErrorOverlay(page);
   await captureScreen(page, "shell-startup-failure");
+});
+
+test("render error", async ({ context }) => {
+  const page = await openUncheckedPage(context);
+  await openHome(page);
+  await hideErrorOverlay(page);
+  await page.evaluate(() => delete Date.prototype.toLocaleTimeString);
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByText("Something went wrong").waitFor();
+  await captureScreen(page, "shell-render-error");
 });

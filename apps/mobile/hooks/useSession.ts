@@ -1,19 +1,19 @@
-import type { QueryClient } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore, useMemo } from "react";
+import { type QueryClient, useMutation } from "@tanstack/react-query";
+import { useMemo, useSyncExternalStore } from "react";
 import { type StoreApi, useStore } from "zustand";
 import { useAccount, useOptionalAccount } from "../context/AccountContext";
 import { useRuntime } from "../context/RuntimeContext";
 import { signOut } from "../services/auth/session";
 import { createQueryClient } from "../services/queryClient";
 import type { Account, SessionState } from "../services/runtime";
-import { startApp } from "../services/startApp";
+import { restartSignedOut, retryStartup } from "../services/startApp";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 
 export function useSessionStatus(): SessionState["status"] {
   return useStore(useRuntime().stores.session, (state) => state.status);
 }
 
-/** Starts the app, and returns the signed-in account with the query client that belongs to it. */
+/** Returns the signed-in account with the query client that belongs to it. */
 export function useSession(): { account: Account | null; queryClient: QueryClient } {
   const runtime = useRuntime();
   const account = useStore(runtime.stores.session, (state) => state.account);
@@ -21,13 +21,17 @@ export function useSession(): { account: Account | null; queryClient: QueryClien
     () => account?.queryClient ?? createQueryClient(runtime),
     [account, runtime],
   );
-  useEffect(() => void startApp(runtime), [runtime]);
   return { account, queryClient };
 }
 
-export function useRetryStartup(): () => void {
+export function useRetryStartup(): Mutation {
   const runtime = useRuntime();
-  return () => void startApp(runtime);
+  return useMutation({ mutationFn: () => retryStartup(runtime) });
+}
+
+export function useRestartSignedOut(): Mutation {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: () => restartSignedOut(runtime) });
 }
 
 export function useIsTokenRejected(): boolean {

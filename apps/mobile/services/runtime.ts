@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AppDependencies } from "../adapters/dependencies";
 import type { Database } from "../db/database";
+import type { Credentials } from "../domain/credentials";
 import type { AccountApi } from "../lib/accountApi";
 import { createPublicApi, type PublicApi } from "../lib/publicApi";
 import { createSettings, type Settings } from "../lib/settings";
@@ -39,6 +40,8 @@ export interface Account {
 export interface SessionState {
   status: "starting" | "ready" | "failed";
   account: Account | null;
+  /** From a sign-in whose account failed to open. A retry reuses them, since a code works once. */
+  unsavedCredentials: Credentials | null;
 }
 
 export function createRuntime(dependencies: AppDependencies): AppRuntime {
@@ -49,7 +52,11 @@ export function createRuntime(dependencies: AppDependencies): AppRuntime {
     stores: {
       device: createDeviceStore(dependencies),
       overlay: createOverlayStore(),
-      session: createStore<SessionState>(() => ({ status: "starting", account: null })),
+      session: createStore<SessionState>(() => ({
+        status: "starting",
+        account: null,
+        unsavedCredentials: null,
+      })),
     },
   };
 }

@@ -1,6 +1,7 @@
 import { finishPendingDeletion } from "./account/accountDeletion";
 import { openAccount } from "./account/openAccount";
-import { loadCredentials } from "./auth/credentialStorage";
+import { loadCredentials, removeCredentials } from "./auth/credentialStorage";
+import { openNewSession } from "./auth/session";
 import { removeTemporaryExports } from "./backup/temporaryExports";
 import { reportError } from "./errorReporting";
 import type { AppRuntime } from "./runtime";
@@ -18,4 +19,18 @@ export async function startApp(runtime: AppRuntime): Promise<void> {
     reportError(runtime, error);
     runtime.stores.session.setState({ status: "failed", account: null });
   }
+}
+
+export function retryStartup(runtime: AppRuntime): Promise<void> {
+  const { unsavedCredentials } = runtime.stores.session.getState();
+  return unsavedCredentials
+    ? openNewSession(runtime, unsavedCredentials)
+    : startApp(runtime);
+}
+
+/** Leaves an account that failed to open. Its database, key and settings stay. */
+export async function restartSignedOut(runtime: AppRuntime): Promise<void> {
+  await removeCredentials(runtime);
+  runtime.stores.session.setState({ unsavedCredentials: null });
+  await startApp(runtime);
 }

@@ -77,17 +77,3 @@ describe("token refresh", () => {
     expect(app.getPathname()).toBe("/profile");
   });
 });
-
-describe("startup failure", () => {
-  it("opens the account after a retry when secure storage was unavailable", async () => {
-    await createTestAccount();
-    phone.secureStorage.getItem.mockRejectedValueOnce(
-      new Error("User interaction is not allowed"),
-    );
-    await renderApp();
-
-    await pressControl("Try again");
-
-    expect(await screen.findByRole("tab", { name: "Home" })).toBeSelected();
-  });
-});

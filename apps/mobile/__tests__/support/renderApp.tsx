@@ -4,6 +4,7 @@ import { renderRouter } from "expo-router/testing-library";
 import path from "node:path";
 import { AppProviders } from "../../components/shell/AppProviders";
 import { createRuntime } from "../../services/runtime";
+import { startApp } from "../../services/startApp";
 import { phone } from "./fixtures";
 
 const ROUTES_DIRECTORY = path.join(__dirname, "../../app");
@@ -19,7 +20,7 @@ export async function renderApp({ route = "/" } = {}) {
     initialUrl: route,
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
-  await flushUpdates();
+  await simulateEvent(() => startApp(runtime));
   return {
     runtime,
     getPathname,

@@ -6,9 +6,7 @@ import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { useRetryStartup, useSessionStatus } from "../../hooks/useSession";
-import { LoadErrorState } from "../ui/EmptyState";
-import { ScrollScreen } from "../ui/ScrollScreen";
+import { useSessionStatus } from "../../hooks/useSession";
 
 const FONT_ASSETS = {
   Nunito_400Regular,
@@ -26,21 +24,11 @@ interface StartupGateProps {
 export function StartupGate({ children }: StartupGateProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const status = useSessionStatus();
-  const retryStartup = useRetryStartup();
   const isLoading = status === "starting" || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
 
-  if (isLoading) return null;
-  if (status === "ready") return children;
-  return (
-    <ScrollScreen>
-      <LoadErrorState
-        message="Stillmere couldn't open your writing. It is still on this phone. Check that there is free space, then try again."
-        onRetry={retryStartup}
-      />
-    </ScrollScreen>
-  );
+  return isLoading ? null : children;
 }

@@ -1,12 +1,12 @@
 import type { AuthSession } from "@stillmere/shared/api";
-import { isTokenRefreshDue } from "../../domain/credentials";
+import { createCredentials, isTokenRefreshDue } from "../../domain/credentials";
 import { isTokenRejection } from "../../domain/requestError";
 import type { Authorizer } from "../../lib/accountApi";
 import type { AccountStores } from "../../store/accountStores";
 import { subscribeToResume } from "../deviceEvents";
 import { runInBackground } from "../errorReporting";
 import type { Account } from "../runtime";
-import { saveCredentials } from "./credentialStorage";
+import { removeCredentials, saveCredentials } from "./credentialStorage";
 
 export function createAuthorizer(authStore: AccountStores["auth"]): Authorizer {
   return async (request) => {
@@ -27,8 +27,12 @@ export async function replaceAccessToken(
   account: Account,
   session: AuthSession,
 ): Promise<void> {
-  const credentials = await saveCredentials(account.runtime, session);
-  account.stores.auth.setState({ credentials, isTokenRejected: false });
+  const { runtime, stores, signal } = account;
+  const credentials = createCredentials(session);
+  stores.auth.setState({ credentials, isTokenRejected: false });
+  await saveCredentials(runtime, credentials);
+  // This write may have followed the removal by a concurrent sign-out.
+  if (signal.aborted) await removeCredentials(runtime);
 }
 
 export function startTokenRefresh(account: Account): void {

@@ -1,8 +1,6 @@
-import type { AuthSession } from "@stillmere/shared/api";
 import * as z from "zod";
 import { type Credentials, credentialsSchema } from "../../domain/credentials";
 import { defineSetting } from "../../domain/setting";
-import { getCurrentTimestamp } from "../../domain/timestamp";
 import type { AppRuntime } from "../runtime";
 
 const CREDENTIALS_KEY = "credentials";
@@ -23,15 +21,13 @@ export async function loadCredentials(runtime: AppRuntime): Promise<Credentials 
 
 export async function saveCredentials(
   runtime: AppRuntime,
-  session: AuthSession,
-): Promise<Credentials> {
-  const credentials = { ...session, issuedAt: getCurrentTimestamp() };
+  credentials: Credentials,
+): Promise<void> {
   await runtime.dependencies.secureStorage.setItem(
     CREDENTIALS_KEY,
     JSON.stringify(credentials),
   );
   await runtime.deviceSettings.set(isSignedInSetting, true);
-  return credentials;
 }
 
 export async function removeCredentials(runtime: AppRuntime): Promise<void> {

@@ -1,7 +1,9 @@
 import type { AuthSession } from "@stillmere/shared/api";
+import { createCredentials, type Credentials } from "../../domain/credentials";
 import { openAccount } from "../account/openAccount";
-import { runInBackground } from "../errorReporting";
+import { reportError, runInBackground } from "../errorReporting";
 import { closeSupportSheet } from "../overlays";
+import { unlockApp } from "../passcode/passcodeLock";
 import type { Account, AppRuntime } from "../runtime";
 import { replaceAccessToken } from "./accessToken";
 import { removeCredentials, saveCredentials } from "./credentialStorage";
@@ -17,9 +19,29 @@ export async function startSession(
     return;
   }
   if (currentAccount) await endSession(currentAccount);
+  await openNewSession(runtime, createCredentials(session));
+}
 
-  const credentials = await saveCredentials(runtime, session);
-  runtime.stores.session.setState({ account: await openAccount(runtime, credentials) });
+/**
+ * Saves `credentials` only after the account has opened. On a full disk, Android's secure storage
+ * keeps a new database key in memory and reports no error. This later write persists both.
+ */
+export async function openNewSession(
+  runtime: AppRuntime,
+  credentials: Credentials,
+): Promise<void> {
+  const sessionStore = runtime.stores.session;
+  let account: Account | null = null;
+  try {
+    account = await openAccount(runtime, credentials);
+    await saveCredentials(runtime, credentials);
+    unlockApp(account);
+    sessionStore.setState({ status: "ready", account, unsavedCredentials: null });
+  } catch (error) {
+    reportError(runtime, error);
+    sessionStore.setState({ status: "failed", unsavedCredentials: credentials });
+    await account?.close();
+  }
 }
 
 /** Closes the account on this phone. Its database, key and settings stay. */

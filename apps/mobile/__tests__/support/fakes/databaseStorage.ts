@@ -1,7 +1,7 @@
 import Sqlite from "better-sqlite3";
 import { drizzle } from "drizzle-orm/better-sqlite3";
 
-/** Real in-memory SQLite databases that, like SQLCipher files, open only with their key. */
+/** Real in-memory SQLite databases that, like SQLCipher files, are readable only with their key. */
 export function createFakeDatabaseStorage({ onKill }) {
   const databases = new Map<string, { client: Sqlite.Database; hexKey: string }>();
 
@@ -18,12 +18,12 @@ export function createFakeDatabaseStorage({ onKill }) {
       if (!databases.has(name))
         databases.set(name, { client: new Sqlite(":memory:"), hexKey });
       const database = databases.get(name);
-      if (database.hexKey !== hexKey) throw new Error("file is not a database");
 
       let isClosed = false;
       const logger = {
         logQuery() {
           if (isClosed) throw new Error("Access to closed resource");
+          if (database.hexKey !== hexKey) throw new Error("file is not a database");
         },
       };
       return {
