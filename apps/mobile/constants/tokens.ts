@@ -30,6 +30,12 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Large text settings scale every variant up to this size, so a title's words stay whole. */
+export const MAX_FONT_SIZE = 40;
+
+/** The `maxFontSizeMultiplier` of text in a bar or a segment, which cannot scroll or wrap. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
+
 export const SPACING = {
   xs: 4,
   sm: 8,

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
-import { SIZES } from "../../constants/tokens";
+import { SIZES, SPACING } from "../../constants/tokens";
 import type { CodeDelivery } from "../../domain/auth/verificationCode";
 import { formatDuration } from "../../domain/dateFormat";
 import { describeError } from "../../domain/requestError";
@@ -45,7 +45,7 @@ export function ResendControl({
   return (
     <View style={styles.control}>
       {remainingSec > 0 || isPending ? (
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" style={styles.status}>
           {isPending ? "Sending a new code…" : countdown}
         </AppText>
       ) : (
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     alignItems: "flex-start",
     justifyContent: "center",
   },
+  status: { marginVertical: SPACING.sm },
 });

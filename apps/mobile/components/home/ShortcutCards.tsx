@@ -17,10 +17,10 @@ export function ShortcutCards(): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={{ flexGrow: 20, flexBasis: 144 * fontScale }}>
+      <View style={{ flexGrow: 20, flexShrink: 1, flexBasis: 144 * fontScale }}>
         <ConversationShortcut />
       </View>
-      <View style={{ flexGrow: 1, flexBasis: 124 * fontScale }}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 124 * fontScale }}>
         <ShortcutCard
           icon="moon"
           title="Log a dream"

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { RADIUS, SPACING } from "../../constants/tokens";
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from "../../constants/tokens";
 import { createStylesHook, useColors } from "../../context/PaletteContext";
 import { COLOR_MODES } from "../../domain/appearance";
 import { AppText } from "../ui/AppText";
@@ -39,7 +39,11 @@ export function ColorModePicker({
               name={isSelected ? ICONS[mode] : `${ICONS[mode]}-outline`}
               color={colors[colorRole]}
             />
-            <AppText variant="label" color={colorRole}>
+            <AppText
+              variant="label"
+              color={colorRole}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {COLOR_MODE_LABELS[mode]}
             </AppText>
           </PressableScale>

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ArtworkName } from "../../constants/artwork";
 import { SPACING } from "../../constants/tokens";
 import { useDependencies } from "../../context/RuntimeContext";
 import { formatHour, shiftHour } from "../../domain/profile/dailyRhythm";
 import { useLocale } from "../../hooks/useDevice";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 import { ArtworkTile } from "./ArtworkTile";
 
-/** At the default text size, a narrower window cannot fit "11:00 PM" beside the artwork. */
+/** A narrower window cannot fit "11:00 PM" beside the artwork. */
 const ARTWORK_MIN_WINDOW_WIDTH = 375;
 
 interface HourStepperProps {
@@ -32,7 +33,7 @@ export function HourStepper({
 }: HourStepperProps): ReactNode {
   const locale = useLocale();
   const { accessibility, haptics } = useDependencies();
-  const { width, fontScale } = useWindowDimensions();
+  const showsArtwork = useScaledWindow().width >= ARTWORK_MIN_WINDOW_WIDTH;
 
   function handleStep(hourCount: number): void {
     const newHour = shiftHour(hour, hourCount);
@@ -43,7 +44,7 @@ export function HourStepper({
 
   return (
     <Card style={styles.card}>
-      {width / fontScale >= ARTWORK_MIN_WINDOW_WIDTH && <ArtworkTile artwork={artwork} />}
+      {showsArtwork && <ArtworkTile artwork={artwork} />}
       <View accessible style={styles.text}>
         <AppText variant="caption" color="textMuted">
           {label}
@@ -61,7 +62,7 @@ export function HourStepper({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  text: { flex: 1 },
+  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md },
+  text: { flexGrow: 1 },
   buttons: { flexDirection: "row", gap: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ArtworkName } from "../../constants/artwork";
-import { SPACING } from "../../constants/tokens";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "../../constants/tokens";
 import { PaletteContext, useColors } from "../../context/PaletteContext";
 import { PALETTE_NAMES, type PaletteName } from "../../domain/appearance";
 import { AppText } from "../ui/AppText";
@@ -44,7 +44,10 @@ export function PalettePicker({ onSelect }: PalettePickerProps): ReactNode {
               <PalettePreview artwork={PALETTE_ARTWORK[name]} />
             </PaletteContext>
             <View style={styles.caption}>
-              <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+              <AppText
+                variant="bodyStrong"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {PALETTE_LABELS[name]}
               </AppText>
               <Icon

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
+import { COMPACT_MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 
 interface TabHeaderProps {
@@ -16,7 +16,12 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactNo
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       </View>

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { type Region, searchRegions } from "../../domain/support/regions";
 import { useSupportRegion } from "../../hooks/useSupportRegion";
-import { Badge } from "../ui/Badge";
 import { EmptyState } from "../ui/EmptyState";
 import { NavigationBar } from "../ui/NavigationBar";
 import { Screen } from "../ui/Screen";
@@ -56,9 +55,7 @@ export function RegionPicker({ onClose }: RegionPickerProps): ReactNode {
                   ? `Emergency ${region.emergencyNumber}`
                   : "No local number listed"
               }
-              badge={
-                region === deviceRegion && <Badge label="Phone's region" tone="accent" />
-              }
+              badgeLabel={region === deviceRegion ? "Phone's region" : undefined}
               isSelected={region === selectedRegion}
               onPress={() => handleSelect(region)}
             />

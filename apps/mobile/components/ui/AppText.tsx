@@ -1,11 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import { Text } from "react-native";
 import type { ColorRole } from "../../constants/palettes";
-import { type TextVariant, TYPOGRAPHY } from "../../constants/tokens";
+import { MAX_FONT_SIZE, type TextVariant, TYPOGRAPHY } from "../../constants/tokens";
 import { useColors } from "../../context/PaletteContext";
-
-/** Large text settings scale every variant up to this size, so a title's words stay whole. */
-const MAX_FONT_SIZE = 40;
 
 export interface AppTextProps extends ComponentProps<typeof Text> {
   variant?: TextVariant;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/tokens";
 import { useColors } from "../../context/PaletteContext";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import type { Tone } from "./IconTile";
@@ -24,15 +25,16 @@ export function Banner({
   isFullWidth = false,
 }: BannerProps): ReactNode {
   const colors = useColors();
+  const isRow = useHasWidthForDecoration();
   return (
     <View
       style={[
-        styles.banner,
+        isRow ? styles.row : styles.column,
         isFullWidth ? styles.fullWidth : styles.inset,
         { backgroundColor: colors[`${tone}Soft`] },
       ]}
     >
-      <Icon name={icon} color={colors[tone]} size={16} />
+      {isRow && <Icon name={icon} color={colors[tone]} size={16} />}
       <AppText
         variant="caption"
         color={tone}
@@ -46,7 +48,8 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  column: { alignItems: "flex-start" },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   inset: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
   fullWidth: { justifyContent: "center", paddingHorizontal: SPACING.xl },
   message: { flexShrink: 1, paddingVertical: 10 },

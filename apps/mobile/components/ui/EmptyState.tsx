@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { ARTWORK, type ArtworkName } from "../../constants/artwork";
 import { RADIUS, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
-import { AppText } from "./AppText";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { Button, type ButtonProps } from "./Button";
+import { CenteredHeading } from "./CenteredHeading";
 import { FadeIn } from "./FadeIn";
 
 const ARTWORK_HEIGHT_FRACTION = 0.22;
@@ -25,7 +26,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const size = Math.round(useWindowDimensions().height * ARTWORK_HEIGHT_FRACTION);
+  const size = Math.round(useScaledWindow().height * ARTWORK_HEIGHT_FRACTION);
   return (
     <FadeIn entrance="screen" style={styles.container}>
       <View style={styles.ring}>
@@ -36,14 +37,7 @@ export function EmptyState({
           />
         </View>
       </View>
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </View>
+      <CenteredHeading title={title} titleVariant="heading" message={message} />
       {action && <Button {...action} style={styles.action} />}
     </FadeIn>
   );
@@ -82,6 +76,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: `${colors.primary}0F`,
   },
   artwork: { borderRadius: RADIUS.pill },
-  text: { maxWidth: 300, gap: SPACING.sm },
   action: { paddingHorizontal: 28 },
 }));

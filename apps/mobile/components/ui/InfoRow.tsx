@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SPACING } from "../../constants/tokens";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -16,9 +17,10 @@ export interface InfoRowProps {
 }
 
 export function InfoRow({ icon, title, message, tint, style }: InfoRowProps): ReactNode {
+  const showsIcon = useHasWidthForDecoration();
   return (
     <View accessible style={[styles.row, style]}>
-      <IconTile icon={icon} tint={tint} />
+      {showsIcon && <IconTile icon={icon} tint={tint} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textMuted">

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColors } from "../../context/PaletteContext";
 import { useDependencies } from "../../context/RuntimeContext";
 import { AppText } from "./AppText";
@@ -12,11 +12,12 @@ interface InlineErrorProps {
 export function InlineError({ message }: InlineErrorProps): ReactNode {
   const colors = useColors();
   const { accessibility } = useDependencies();
+  const { fontScale } = useWindowDimensions();
   useEffect(() => accessibility.announce(message), [accessibility, message]);
 
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" color={colors.danger} size={17} />
+      <Icon name="alert-circle" color={colors.danger} size={17 * fontScale} />
       <AppText variant="caption" color="danger" style={styles.message}>
         {message}
       </AppText>

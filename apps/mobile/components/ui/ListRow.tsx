@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { useColors } from "../../context/PaletteContext";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -27,13 +28,16 @@ export function ListRow({
   isDestructive = false,
   trailing = <Chevron />,
 }: ListRowProps): ReactNode {
+  const showsIcon = useHasWidthForDecoration();
   return (
     <PressableScale
       aria-label={[label, value, description].filter(Boolean).join(", ")}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <IconTile icon={icon} tone={isDestructive ? "danger" : "primary"} size={34} />
+      {showsIcon && (
+        <IconTile icon={icon} tone={isDestructive ? "danger" : "primary"} size={34} />
+      )}
       <View style={styles.text}>
         <View style={styles.labelRow}>
           <AppText

@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SCREEN_PADDING, SIZES, SPACING } from "../../constants/tokens";
+import {
+  COMPACT_MAX_FONT_SCALE,
+  SCREEN_PADDING,
+  SIZES,
+  SPACING,
+} from "../../constants/tokens";
 import { useGoBack } from "../../hooks/useBackNavigation";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -37,7 +42,13 @@ export function NavigationBar({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="bodyStrong" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -32,7 +32,8 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps): ReactNode {
   const pressedScale = useIsReduceMotionEnabled() ? 1 : MOTION.pressScale;
-  const restingOpacity = pressableProps.disabled ? DISABLED_OPACITY : 1;
+  const isDimmed = pressableProps.disabled && !pressableProps["aria-busy"];
+  const restingOpacity = isDimmed ? DISABLED_OPACITY : 1;
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity - pressProgress.get() * (1 - PRESSED_OPACITY),

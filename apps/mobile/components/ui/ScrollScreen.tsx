@@ -10,8 +10,8 @@ import { createStylesHook } from "../../context/PaletteContext";
 import { FadeIn } from "./FadeIn";
 import { Screen } from "./Screen";
 
-/** Keeps the error or counter under the focused field above the footer. */
-const FIELD_FOOTER_CLEARANCE = 48;
+/** Measured from the caret. It keeps a field's error, counter or suggestions above the footer. */
+const FIELD_FOOTER_CLEARANCE = 72;
 
 interface ScrollScreenProps {
   children: ReactNode;

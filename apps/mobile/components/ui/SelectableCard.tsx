@@ -3,9 +3,14 @@ import { View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/tokens";
 import { createStylesHook, useColors } from "../../context/PaletteContext";
 import { useDependencies } from "../../context/RuntimeContext";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "./AppText";
+import { Badge } from "./Badge";
 import { PressableCard } from "./Card";
 import { Icon } from "./Icon";
+
+/** Keeps "understanding" on one line of a 320-point window. */
+const TITLE_MAX_FONT_SCALE = 1.8;
 
 interface SelectableCardProps {
   role: "checkbox" | "radio";
@@ -13,9 +18,10 @@ interface SelectableCardProps {
   description?: string;
   isSelected: boolean;
   onPress: () => void;
+  /** A decorative icon or artwork. */
   leading?: ReactNode;
   /** Shown beside the title. */
-  badge?: ReactNode;
+  badgeLabel?: string;
 }
 
 export function SelectableCard({
@@ -25,11 +31,12 @@ export function SelectableCard({
   isSelected,
   onPress,
   leading,
-  badge,
+  badgeLabel,
 }: SelectableCardProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   const { haptics } = useDependencies();
+  const showsLeading = useHasWidthForDecoration();
 
   function handlePress(): void {
     haptics.playSelection();
@@ -40,17 +47,21 @@ export function SelectableCard({
     <PressableCard
       role={role}
       aria-checked={isSelected}
-      aria-label={description ? `${title}, ${description}` : title}
+      aria-label={[title, description, badgeLabel].filter(Boolean).join(", ")}
       onPress={handlePress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      {leading}
+      {showsLeading && leading}
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
-          {badge}
+          {badgeLabel !== undefined && <Badge label={badgeLabel} tone="accent" />}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">

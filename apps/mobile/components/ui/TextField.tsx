@@ -1,6 +1,12 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { TextInput, View } from "react-native";
-import { FONTS, RADIUS, SPACING, TYPOGRAPHY } from "../../constants/tokens";
+import {
+  FONTS,
+  MAX_FONT_SIZE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+} from "../../constants/tokens";
 import {
   createStylesHook,
   useColors,
@@ -17,6 +23,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
   const colors = useColors();
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SIZE / TYPOGRAPHY.body.fontSize}
       placeholderTextColor={colors.textMuted}
       selectionColor={`${colors.primary}80`}
       cursorColor={colors.primary}

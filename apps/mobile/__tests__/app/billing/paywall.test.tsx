@@ -25,7 +25,9 @@ describe("plans", () => {
     await openPaywall();
 
     expect(
-      screen.getByRole("radio", { name: /^Yearly, €90.00 a year · €7.50 a month, Save/ }),
+      screen.getByRole("radio", {
+        name: "Yearly, €90.00 a year · €7.50 a month, Save 25%",
+      }),
     ).toBeChecked();
     expect(screen.getByText("Save 25%")).toBeVisible();
   });
