@@ -1,1 +1,0 @@
-"""Alembic migrations. They are a package so that the wheel contains them."""
