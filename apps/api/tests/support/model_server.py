@@ -7,6 +7,7 @@ from tests.support.fakes import BLOCK_FOREVER
 
 DONE = b"data: [DONE]\n\n"
 DISCONNECT = object()
+END_AND_DISCONNECT = object()
 
 
 def encode_event(payload):
@@ -47,6 +48,9 @@ class ModelServer:
         for step in self.stream_steps:
             if step is DISCONNECT:
                 request.transport.close()
+            elif step is END_AND_DISCONNECT:
+                await response.write_eof()
+                request.transport.abort()
             elif step is BLOCK_FOREVER:
                 await self._wait_for_disconnect()
             elif isinstance(step, asyncio.Event):

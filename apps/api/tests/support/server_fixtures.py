@@ -13,6 +13,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Mailbox
 from aiosmtpd.smtp import AuthResult
 
+from benchmarks.servers import run_server
 from stillmere_api.ai.chat_completions import ChatCompletionsClient
 from stillmere_api.settings import LanguageModelSettings
 from tests.support.model_server import ModelServer
@@ -67,9 +68,26 @@ async def live_client(app, auth_headers):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         server_task = asyncio.create_task(server.serve([listener]))
-        async with httpx.AsyncClient(
-            base_url=base_url, headers=auth_headers, timeout=60, trust_env=False
-        ) as client:
+        async with _create_http_client(base_url, auth_headers) as client:
             yield client
         server.should_exit = True
         await server_task
+
+
+@pytest.fixture
+async def api_server(settings_values, model_listener):
+    """The production entry point in its own process, connected to `model_server`."""
+    values = {**settings_values, "llm_base_url": model_listener.make_url("/v1")}
+    variables = {name.upper(): str(value) for name, value in values.items()}
+    async with run_server("stillmere_api.main:app", variables) as server:
+        yield server
+
+
+@pytest.fixture
+async def process_client(api_server, auth_headers):
+    async with _create_http_client(api_server.url, auth_headers) as client:
+        yield client
+
+
+def _create_http_client(base_url, headers):
+    return httpx.AsyncClient(base_url=base_url, headers=headers, timeout=60, trust_env=False)
