@@ -12,6 +12,7 @@ from stillmere_api.jobs.scheduler import create_scheduler
 from stillmere_api.mailer import Mailer
 from stillmere_api.media.library import MediaLibrary
 from stillmere_api.middleware.body_limit import BodyLimitMiddleware
+from stillmere_api.middleware.cache_control import NoStoreMiddleware
 from stillmere_api.middleware.error_responses import add_exception_handlers
 from stillmere_api.middleware.unhandled_errors import UnhandledErrorMiddleware
 from stillmere_api.routes.router import api_router
@@ -37,6 +38,7 @@ def create_base_app(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     add_exception_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UnhandledErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 
