@@ -31,7 +31,7 @@ class Database:
             # Most requests run single statements, which need no BEGIN and COMMIT round trips.
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
-            pool_size=20,
+            pool_size=10,
             max_overflow=0,
             pool_timeout=_POOL_TIMEOUT_SECONDS,
             pool_pre_ping=True,
