@@ -8,6 +8,7 @@ from stillmere_api.app import create_app
 from stillmere_api.settings import Settings
 from tests.support.api import build_auth_headers, create_client, register_account
 from tests.support.fakes import FakeClock, FakeLanguageModel, FakeMailer
+from tests.support.media import MediaStorage
 
 pytest_plugins = ["tests.support.database_fixtures", "tests.support.server_fixtures"]
 
@@ -74,6 +75,11 @@ def mailer():
 @pytest.fixture
 def language_model():
     return FakeLanguageModel()
+
+
+@pytest.fixture
+def storage(tmp_path):
+    return MediaStorage(tmp_path)
 
 
 @pytest.fixture

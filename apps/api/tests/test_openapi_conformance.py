@@ -8,7 +8,6 @@ from schemathesis.python.asgi import ASGIClient, shutdown_lifespans
 from dev.stand_in_model import StandInModel
 from stillmere_api.app import create_app, create_base_app
 from tests.support.api import CREDENTIALS, build_auth_headers
-from tests.support.media import MediaStorage
 
 CONFIG = {
     "seed": 1,
@@ -36,8 +35,8 @@ schema = load_schema()
 
 
 @pytest.fixture
-def settings_overrides(tmp_path):
-    return {"media_directory": MediaStorage(tmp_path).directory}
+def settings_overrides(storage):
+    return {"media_directory": storage.directory}
 
 
 @pytest.fixture

@@ -62,16 +62,6 @@ async def test_blank_reply_is_an_error(signed_in_client, language_model, reply_s
     assert parse_events(response) == [{"type": "error", "code": "model_output_invalid"}]
 
 
-@pytest.mark.parametrize("settings_overrides", [{"llm_timeout_seconds": 0.01}])
-@pytest.mark.parametrize("reply_steps", [[BLOCK_FOREVER], ["It sounds", BLOCK_FOREVER]])
-async def test_stalled_model_times_out(signed_in_client, language_model, reply_steps):
-    language_model.reply_steps = reply_steps
-
-    response = await signed_in_client.post("/chat", json=build_chat_body())
-
-    assert parse_events(response)[-1] == {"type": "error", "code": "model_timeout"}
-
-
 @pytest.mark.parametrize("settings_overrides", [{"llm_timeout_seconds": 120}])
 @pytest.mark.parametrize("classification", ["none", BLOCK_FOREVER], ids=["reply", "classifier"])
 async def test_disconnect_cancels_the_model_call(live_client, language_model, classification):

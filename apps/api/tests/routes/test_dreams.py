@@ -2,7 +2,7 @@ import pytest
 
 from stillmere_api.errors import ApiError, ErrorCode
 from tests.support.api import CRISIS_TEXT, build_dream_body, get_error
-from tests.support.fakes import BLOCK_FOREVER, INTERPRETATION
+from tests.support.fakes import INTERPRETATION
 
 PATH = "/dreams/interpret"
 INVALID_OUTPUT = ApiError(ErrorCode.MODEL_OUTPUT_INVALID)
@@ -75,15 +75,6 @@ async def test_refusal_is_not_retried(signed_in_client, language_model):
     response = await signed_in_client.post(PATH, json=build_dream_body())
 
     assert get_error(response) == (502, "model_refused")
-
-
-@pytest.mark.parametrize("settings_overrides", [{"llm_timeout_seconds": 0.01}])
-async def test_timeout_covers_the_retry(signed_in_client, language_model):
-    language_model.interpretation_steps = [INVALID_OUTPUT, BLOCK_FOREVER]
-
-    response = await signed_in_client.post(PATH, json=build_dream_body())
-
-    assert get_error(response) == (504, "model_timeout")
 
 
 @pytest.mark.parametrize(

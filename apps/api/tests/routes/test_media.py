@@ -1,15 +1,11 @@
 import pytest
 
-from tests.support.media import FREE_IDS, MediaStorage, build_flac
+from tests.support.api import get_error
+from tests.support.media import FREE_IDS, build_flac
 
 AUDIO_URL = "/media/file?path=audio/dawn.v1.flac"
 AUDIO_BYTES = build_flac(60)
 URLS = ["/media/catalogue", AUDIO_URL]
-
-
-@pytest.fixture
-def storage(tmp_path):
-    return MediaStorage(tmp_path)
 
 
 @pytest.fixture
@@ -46,7 +42,7 @@ async def test_catalogue_that_never_loaded_is_unavailable(signed_in_client, stor
 
     response = await signed_in_client.get("/media/catalogue")
 
-    assert (response.status_code, response.json()["error"]["code"]) == (503, "media_unavailable")
+    assert get_error(response) == (503, "media_unavailable")
 
 
 @pytest.mark.parametrize("url", URLS)
@@ -102,7 +98,7 @@ async def test_range_returns_partial_content(signed_in_client, byte_range, start
 async def test_invalid_range_returns_an_api_error(signed_in_client, byte_range):
     response = await signed_in_client.get(AUDIO_URL, headers={"Range": byte_range})
 
-    assert (response.status_code, response.json()["error"]["code"]) == (416, "request_invalid")
+    assert get_error(response) == (416, "request_invalid")
     assert response.headers["Content-Range"] == "bytes */42"
 
 
@@ -112,7 +108,7 @@ async def test_invalid_range_returns_an_api_error(signed_in_client, byte_range):
 async def test_path_outside_the_catalogue_is_not_found(signed_in_client, path):
     response = await signed_in_client.get("/media/file", params={"path": path})
 
-    assert (response.status_code, response.json()["error"]["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_replaced_version_is_not_found(signed_in_client, storage):

@@ -40,7 +40,7 @@ class FakeMailer:
 
 
 class FakeLanguageModel:
-    """Plays back scripted steps. A step is a result, an exception or BLOCK_FOREVER."""
+    """Plays back steps: a result, an exception, a coroutine function or BLOCK_FOREVER."""
 
     def __init__(self):
         self.reply_steps = ["That sounds", " heavy."]
@@ -70,6 +70,8 @@ class FakeLanguageModel:
     async def _run_step(self, step):
         if isinstance(step, Exception):
             raise step
+        if callable(step):
+            return await step()
         if step is BLOCK_FOREVER:
             self.blocked.set()
             try:
