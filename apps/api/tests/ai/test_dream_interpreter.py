@@ -52,25 +52,6 @@ async def test_prompt_describes_every_output_field(language_model):
     assert all(f'"{field}"' in system_prompt for field in [*INTERPRETATION, "symbol", "reflection"])
 
 
-async def test_symbols_get_unique_guide_names(language_model):
-    [entry] = find_symbol_entries("snake")
-    symbols = [{"symbol": name, "reflection": "Text"} for name in ("The snakes", "snake", "Kettle")]
-    language_model.interpretation_steps = [{**INTERPRETATION, "symbols": symbols}]
-
-    result = await interpret_dream(language_model, description="Snakes lay around the kettle.")
-
-    assert [item.symbol for item in result.symbols] == [entry.name, "Kettle"]
-
-
-async def test_symbol_gets_its_guide_name_when_the_dream_uses_another_word(language_model):
-    symbols = [{"symbol": "Snake", "reflection": "Text"}]
-    language_model.interpretation_steps = [{**INTERPRETATION, "symbols": symbols}]
-
-    result = await interpret_dream(language_model, description="An anaconda lay beside me.")
-
-    assert result.symbols[0].symbol == "A snake"
-
-
 async def test_prompt_contains_at_most_six_guide_entries(language_model):
     description = "A dog, a cat, a horse, a wolf, a bear, a spider and a snake."
 

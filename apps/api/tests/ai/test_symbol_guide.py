@@ -4,11 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from stillmere_api.ai.symbol_guide import (
-    find_symbol_entries,
-    load_symbol_entries,
-    normalize_symbol_name,
-)
+from stillmere_api.ai.symbol_guide import find_symbol_entries, load_symbol_entries
 
 ENTRIES = load_symbol_entries()
 NAMES_BY_WORD_FORM = {form: entry.name for entry in ENTRIES for form in entry.word_forms}
@@ -50,6 +46,7 @@ def test_ignores_a_word_form_inside_a_longer_word():
         "We bought the ice cream",
         "I train on Mondays",
         "It was a dead end",
+        "The battery died",
         "It was all falling apart",
     ],
 )
@@ -77,19 +74,6 @@ def test_prefers_the_longest_word_form():
 
 def test_counts_all_word_forms_of_an_entry_together():
     assert find_names("A cat watched a dog and her puppies") == ["A dog", "A cat"]
-
-
-@pytest.mark.parametrize(
-    ("name", "expected"), [("The Snakes", "A snake"), ("Sea", "The sea"), ("Kettle", "Kettle")]
-)
-def test_normalizes_a_symbol_name(name, expected):
-    assert normalize_symbol_name(name) == expected
-
-
-def test_every_guide_name_is_already_normalized():
-    names = [entry.name for entry in ENTRIES]
-
-    assert [normalize_symbol_name(name) for name in names] == names
 
 
 @given(

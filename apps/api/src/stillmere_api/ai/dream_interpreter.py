@@ -2,9 +2,9 @@ from collections.abc import Sequence
 
 from stillmere_api.ai.language_model import LanguageModel, PromptMessage
 from stillmere_api.ai.prompts import encode_prompt_data, read_prompt
-from stillmere_api.ai.symbol_guide import SymbolEntry, find_symbol_entries, normalize_symbol_name
+from stillmere_api.ai.symbol_guide import SymbolEntry, find_symbol_entries
 from stillmere_api.errors import ApiError, ErrorCode
-from stillmere_api.schemas.dreams import DreamInterpretation, DreamSymbol, InterpretDreamRequest
+from stillmere_api.schemas.dreams import DreamInterpretation, InterpretDreamRequest
 
 _SYSTEM_PROMPT = read_prompt("dream.txt")
 _TEMPERATURE = 0.6
@@ -24,12 +24,11 @@ async def generate_interpretation(
         )
 
     try:
-        output = await request_output()
+        return await request_output()
     except ApiError as error:
         if error.code != ErrorCode.MODEL_OUTPUT_INVALID:
             raise
-        output = await request_output()
-    return output.model_copy(update={"symbols": _normalize_symbols(output.symbols)})
+    return await request_output()
 
 
 def _build_prompt(
@@ -58,12 +57,3 @@ def _build_prompt(
         PromptMessage(role="system", content=_SYSTEM_PROMPT),
         PromptMessage(role="user", content=encode_prompt_data(data)),
     ]
-
-
-def _normalize_symbols(symbols: Sequence[DreamSymbol]) -> list[DreamSymbol]:
-    """Apply the guide's names and drop duplicates, because the app counts symbols by name."""
-    unique_symbols: dict[str, DreamSymbol] = {}
-    for item in symbols:
-        name = normalize_symbol_name(item.symbol)
-        unique_symbols.setdefault(name.casefold(), item.model_copy(update={"symbol": name}))
-    return list(unique_symbols.values())

@@ -14,7 +14,8 @@ from pydantic import TypeAdapter
 _TOKEN_PATTERN = re.compile(r"\w+|[.,;:!?]")
 # Phrases that are common in dream reports and contain a word form in an unrelated sense.
 _EXCLUDED_PHRASE_PATTERN = re.compile(
-    r"\b(?:falling (?:asleep|back asleep|apart|in love|out)|ice cream|dead end)\b"
+    r"\b(?:falling (?:asleep|back asleep|apart|in love|out)|ice cream|dead end"
+    r"|(?:(?<=phone)|battery) (?:died|was dead))\b"
 )
 
 
@@ -40,11 +41,6 @@ def find_symbol_entries(text: str) -> list[SymbolEntry]:
     return [entry for entry, _ in match_counts.most_common()]
 
 
-def normalize_symbol_name(name: str) -> str:
-    """Return the guide's name for the image `name`, or `name` if the guide has no such entry."""
-    return _build_name_index().get(_build_name_key(name), name)
-
-
 @cache
 def load_symbol_entries() -> tuple[SymbolEntry, ...]:
     """Return the validated entries of `symbols/*.json`, in file name order."""
@@ -56,19 +52,6 @@ def load_symbol_entries() -> tuple[SymbolEntry, ...]:
         if data_file.name.endswith(".json")
         for entry in adapter.validate_json(data_file.read_bytes())
     )
-
-
-def _build_name_key(name: str) -> str:
-    return re.sub(r"^(?:the|an?) ", "", name.casefold())
-
-
-@cache
-def _build_name_index() -> dict[str, str]:
-    return {
-        _build_name_key(alias): entry.name
-        for entry in load_symbol_entries()
-        for alias in (entry.name, *entry.word_forms)
-    }
 
 
 def _tokenize_text(text: str) -> tuple[str, ...]:
