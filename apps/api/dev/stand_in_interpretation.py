@@ -1,8 +1,9 @@
 """Composes the stand-in's dream interpretation from the symbol guide entries in the prompt."""
 
 import json
-import textwrap
+import re
 
+from dev.stand_in_reply import select_quote
 from stillmere_api.schemas.common import WakeEmotion
 from stillmere_api.schemas.dreams import DreamInterpretation, DreamSymbol
 
@@ -12,7 +13,7 @@ _THEMES = {
     WakeEmotion.FEAR: ["Facing the unknown", "Wanting to feel safe"],
     WakeEmotion.SADNESS: ["Missing something", "Letting go"],
     WakeEmotion.CONFUSION: ["Looking for direction", "Mixed feelings"],
-    WakeEmotion.ANGER: ["A line being crossed", "Wanting to be heard"],
+    WakeEmotion.ANGER: ["Wanting to be heard", "A line being crossed"],
     WakeEmotion.NEUTRAL: ["Watching from a distance", "Sorting through the day"],
 }
 _DEFAULT_SYMBOL = DreamSymbol(
@@ -27,26 +28,36 @@ def compose_interpretation(prompt_data: str) -> DreamInterpretation:
     data = json.loads(prompt_data)
     entries = data.get("symbolGuide", [])[:3]
     themes = _THEMES[data["dream"]["wakeEmotion"]]
+    dream_text = f"{data['dream']['title']} {data['dream']['description']}".lower()
     readings = ("analytical", "modern", "psychoanalytic")
     symbols = [
-        DreamSymbol(symbol=entry["name"], reflection=entry[reading])
+        DreamSymbol(symbol=_select_name(entry["name"], dream_text), reflection=entry[reading])
         for entry, reading in zip(entries, readings, strict=False)
     ]
     return DreamInterpretation(
         symbols=symbols or [_DEFAULT_SYMBOL],
         themes=themes,
-        waking_links=_compose_waking_links(themes[0].lower(), data.get("lifeContext")),
+        waking_links=_compose_waking_links(themes[0].lower(), data.get("lifeContext", "")),
         questions=[*(entry["question"] for entry in entries[:2]), _CLOSING_QUESTION],
     )
 
 
-def _compose_waking_links(theme: str, life_context: str | None) -> str:
-    if life_context is None:
+def _select_name(guide_name: str, dream_text: str) -> str:
+    """Of two joined names, such as "A train or bus", return the one that is in `dream_text`."""
+    for name in re.split(r" (?:and|or) ", guide_name):
+        singular_noun = name.split()[-1].lower().removesuffix("s")
+        if re.search(rf"\b{singular_noun}s?\b", dream_text):
+            return name.capitalize()
+    return guide_name
+
+
+def _compose_waking_links(theme: str, life_context: str) -> str:
+    if quote := select_quote(life_context):
         return (
-            "Dreams often carry on with a feeling from the days before. You might notice where a "
-            f"sense of {theme} has turned up lately, even in a small way."
+            f"You wrote “{quote}”, and the dream’s sense of {theme} may be one way of working "
+            "through that. Only you can say whether it fits."
         )
     return (
-        f"You wrote: “{textwrap.shorten(life_context, 160, placeholder='…')}” The dream’s sense of "
-        f"{theme} may be one way of working through that. Only you can say whether it fits."
+        "Dreams often carry on with a feeling from the days before. You might notice where a "
+        f"sense of {theme} has turned up lately, even in a small way."
     )
