@@ -1,6 +1,7 @@
 import runpy
 
 import pytest
+from uvicorn.config import STARTUP_FAILURE
 
 REQUIRED_VARIABLES = {
     "DATABASE_URL": "postgresql://localhost/stillmere",
@@ -26,11 +27,22 @@ def test_required_variables_suffice():
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
-def test_missing_variable_is_named(environment, name):
+def test_missing_variable_is_named(environment, caplog, name):
     environment.delenv(name)
 
-    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+    with pytest.raises(SystemExit):
         runpy.run_module("stillmere_api.main")
+
+    assert f"{name}: Field required" in caplog.text
+
+
+def test_exit_status_stops_uvicorn_from_restarting_the_worker(environment):
+    environment.delenv("JWT_SECRET")
+
+    with pytest.raises(SystemExit) as exit_info:
+        runpy.run_module("stillmere_api.main")
+
+    assert exit_info.value.code == STARTUP_FAILURE
 
 
 @pytest.mark.parametrize(
@@ -43,10 +55,11 @@ def test_missing_variable_is_named(environment, name):
         ("SMTP_SECURITY", "ssl"),
     ],
 )
-def test_invalid_variable_is_named_without_its_value(environment, name, value):
+def test_invalid_variable_is_named_without_its_value(environment, caplog, name, value):
     environment.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=name) as exit_info:
+    with pytest.raises(SystemExit):
         runpy.run_module("stillmere_api.main")
 
-    assert value not in str(exit_info.value)
+    assert name in caplog.text
+    assert value not in caplog.text
