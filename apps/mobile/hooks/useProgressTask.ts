@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import type { ProgressListener } from "../domain/backup/backup";
-import { waitForRender } from "../lib/timeout";
 import { useShowToast } from "./useOverlays";
+
+const FRAME_DURATION_MS = 16;
 
 class TaskCancelledError extends Error {}
 
@@ -13,6 +14,11 @@ interface ProgressTask {
     task: (onProgress: ProgressListener) => Promise<Result>,
   ) => Promise<Result | null>;
   cancelTask: () => void;
+}
+
+/** Lets pending state reach the screen before synchronous work blocks the thread. */
+function waitForRender(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
 }
 
 /** Renders the progress of a long task. Unmounting cancels the task. */
