@@ -55,7 +55,7 @@ export function PasscodeVerification({
     <PasscodePrompt
       title={isDelayed ? "Too many tries" : "Enter your passcode"}
       hint={isDelayed ? `Try again in ${formatDuration(retryDelaySec)}` : hint}
-      error={isRejected ? "That wasn't your passcode. Try again." : undefined}
+      error={isRejected ? "Incorrect passcode" : undefined}
       isDisabled={isDelayed || verifyPasscode.isPending}
       onSubmit={(passcode) =>
         verifyPasscode.mutate(passcode, { onSuccess: handleVerificationResult })

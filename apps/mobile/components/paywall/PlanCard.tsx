@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ARTWORK } from "../../constants/artwork";
 import { ARTWORK_COLORS } from "../../constants/palettes";
 import { RADIUS, SIZES, SPACING } from "../../constants/tokens";
@@ -25,6 +25,9 @@ import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { describeUnconfirmedPlan } from "./UnconfirmedPlanNotice";
 
+/** Below this width at normal text size, the button wraps under the text. */
+const DETAILS_MIN_WIDTH = 130;
+
 function describeActivePlan(
   entitlement: Entitlement | null,
   locale: DeviceLocale,
@@ -37,6 +40,7 @@ function describeActivePlan(
 
 export function PlanCard(): ReactNode {
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
   const planStatus = usePlanStatus();
   const isChecking = useIsCheckingEntitlement();
   const [entitlement] = useSetting(entitlementSetting);
@@ -69,7 +73,7 @@ export function PlanCard(): ReactNode {
   return (
     <View style={styles.card}>
       <Image source={ARTWORK.homeSleep} contentPosition="top" style={styles.artwork} />
-      <View style={styles.details}>
+      <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
         <AppText variant="bodyStrong" style={styles.text}>
           {title}
         </AppText>
@@ -95,7 +99,7 @@ const styles = StyleSheet.create({
   },
   // Shows only the sky at any card height, so that the moon is never behind the text.
   artwork: { position: "absolute", top: 0, left: 0, right: 0, height: "500%" },
-  details: { flexGrow: 1, flexBasis: 130 },
+  details: { flexGrow: 1, flexShrink: 1 },
   text: { color: ARTWORK_COLORS.lightText },
   action: {
     minHeight: SIZES.touchTarget,

@@ -37,9 +37,11 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  counts: { flex: 1 },
+  counts: { flexShrink: 1 },
 });

@@ -56,7 +56,7 @@ describe("at launch", () => {
   it("refuses a wrong passcode", async () => {
     await enterPasscode(WRONG_PASSCODE);
 
-    expect(screen.getByText(/That wasn't your passcode/)).toBeVisible();
+    expect(screen.getByText("Incorrect passcode")).toBeVisible();
     expect(queryHomeTab()).toBeNull();
   });
 

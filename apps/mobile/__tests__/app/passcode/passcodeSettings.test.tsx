@@ -97,7 +97,7 @@ describe("with a passcode", () => {
 
       await enterPasscode(WRONG_PASSCODE);
 
-      expect(screen.getByText(/That wasn't your passcode/)).toBeVisible();
+      expect(screen.getByText("Incorrect passcode")).toBeVisible();
     },
   );
 });
