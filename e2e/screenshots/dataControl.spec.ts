@@ -12,6 +12,15 @@ const FIXTURE_PATH = path.join(
   "../../apps/mobile/__tests__/fixtures/export-v1.json",
 );
 
+/** Holds an export or restore at its next progress report, by dropping `waitForRender`'s timer. */
+function pauseProgress(page) {
+  return page.evaluate(() => {
+    const startTimer = globalThis.setTimeout;
+    globalThis.setTimeout = (callback, delayMs) =>
+      delayMs === 16 ? 0 : startTimer(callback, delayMs);
+  });
+}
+
 test.beforeEach(async ({ page }) => {
   await openHome(page, await registerAccount());
   await page.getByRole("tab", { name: "Profile" }).click();
@@ -38,16 +47,29 @@ test("restore", async ({ page }) => {
   await clickButton(page, "Done");
   await clickButton(page, "Restore from a file");
   await page.evaluate(() => {
-    File.prototype.arrayBuffer = () => new Promise(() => undefined);
+    File.prototype.arrayBuffer = async function () {
+      await new Promise((resolve) => (globalThis.finishReading = resolve));
+      return Blob.prototype.arrayBuffer.call(this);
+    };
   });
   await chooseBackupFile(page, FIXTURE_PATH);
   await captureScreen(page, "data-restore-progress");
+  await pauseProgress(page);
+  await page.evaluate(() => globalThis.finishReading());
+  await captureScreen(page, "data-restore-merging");
+});
+
+test("export progress", async ({ page }) => {
+  await clickButton(page, /^Export my data/);
+  await pauseProgress(page);
+  await clickButton(page, "Export");
+  await captureScreen(page, "data-export-progress");
 });
 
 test("export and delete", async ({ page, context }) => {
   await clickButton(page, /^Export my data/);
   await captureScreen(page, "data-export");
-  await clickButton(page, /^Export$/);
+  await clickButton(page, "Export");
   await captureScreen(page, "data-exported");
 
   await page.route(`${API_URL}/account`, (route) => route.abort());
@@ -55,7 +77,7 @@ test("export and delete", async ({ page, context }) => {
   await captureScreen(page, "data-delete");
   await clickButton(page, "Delete account");
   await page
-    .getByText(/didn't confirm/)
+    .getByText(/couldn't confirm/)
     .first()
     .hover();
   await captureScreen(page, "data-delete-unconfirmed");
