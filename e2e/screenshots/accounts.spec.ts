@@ -26,7 +26,7 @@ test("authentication", async ({ page }) => {
 
   await submitLogin(page, login, "Create account");
   await page.getByLabel("6-digit code").fill("000000");
-  await expect(page.getByText("That code doesn't match.").first()).toBeVisible();
+  await expect(page.getByText("That code doesn't match").first()).toBeVisible();
   await captureScreen(page, "accounts-code-refused");
   await clickButton(page, "Back");
   await clickButton(page, "Create account");
@@ -128,8 +128,23 @@ test("profile", async ({ page }) => {
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, "accounts-profile-end");
+  await clickButton(page, "Sign out");
+  await captureScreen(page, "accounts-sign-out");
+});
 
-  await page.goto("/reauthenticate");
+test("expired sign-in", async ({ page }) => {
+  await openHome(page);
+  await page.route("**/media/catalogue", (route) =>
+    route.fulfill({
+      status: 401,
+      json: { error: { code: "token_expired", message: "" } },
+    }),
+  );
+  await page.goto("/profile");
+  await expect(page.getByText("Your sign-in has expired")).toBeVisible();
+  await captureScreen(page, "accounts-profile-expired");
+
+  await clickButton(page, "Sign in");
   await expect(page.getByRole("heading", { name: "Sign in again" })).toBeVisible();
   await captureScreen(page, "accounts-reauthenticate");
 });

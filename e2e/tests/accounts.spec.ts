@@ -1,9 +1,11 @@
 import {
-  submitOnboarding,
   createLogin,
+  JOURNAL_LOGIN,
+  openHome,
   readMailedCode,
   registerAccount,
   submitLogin,
+  submitOnboarding,
 } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 
@@ -43,4 +45,22 @@ test("the new password signs in after a password reset", async ({ page }) => {
   await expect(
     page.getByRole("heading", { name: "What should we call you?" }),
   ).toBeVisible();
+});
+
+test("the sample login opens with its entries", async ({ page }) => {
+  await page.goto("/sign-in");
+
+  await submitLogin(page, JOURNAL_LOGIN, "Sign in");
+
+  await expect(page.getByText("Continue conversation")).toBeVisible();
+});
+
+test("pressing the selected tab scrolls to the top", async ({ page }) => {
+  await openHome(page);
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("button", { name: "Delete account" }).scrollIntoViewIfNeeded();
+
+  await page.getByRole("tab", { name: "Profile" }).click();
+
+  await expect(page.getByRole("button", { name: /^Name/ })).toBeInViewport();
 });

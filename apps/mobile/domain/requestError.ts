@@ -39,7 +39,7 @@ const USER_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
     "Couldn't reach Stillmere. This network may need you to sign in first.",
   request_invalid: "Something in that wasn't accepted. Check it and try again.",
   credentials_invalid: "That email and password don't match.",
-  code_invalid: "That code doesn't match. Try again.",
+  code_invalid: "That code doesn't match, or it has expired.",
   mail_unavailable: "We couldn't send the email. Please try again in a moment.",
   token_invalid: SIGN_IN_MESSAGE,
   token_expired: SIGN_IN_MESSAGE,

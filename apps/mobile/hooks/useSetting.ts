@@ -1,7 +1,7 @@
+import { useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useOptionalAccount } from "../context/AccountContext";
 import { parseSetting, type Setting } from "../domain/setting";
-import { runInBackground } from "../services/errorReporting";
 import { useOptionalAccountState } from "./useSession";
 
 /** Reads and writes a setting of the account. While signed out, it has its default value. */
@@ -14,11 +14,8 @@ export function useSetting<Value>(
     (values) => values[setting.key],
   );
   const value = useMemo(() => parseSetting(setting, storedValue), [setting, storedValue]);
-
-  function setValue(newValue: Value): void {
-    if (account)
-      runInBackground(account.runtime, account.settings.set(setting, newValue));
-  }
-
+  const { mutate: setValue } = useMutation({
+    mutationFn: async (newValue: Value) => account?.settings.set(setting, newValue),
+  });
   return [value, setValue];
 }

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { phone, server, START_TIME } from "../support/fixtures";
-import { pressControl, renderApp, setOnline, simulateEvent } from "../support/renderApp";
+import {
+  pressControl,
+  remountApp,
+  renderApp,
+  setOnline,
+  simulateEvent,
+} from "../support/renderApp";
 import { createTestAccount } from "../support/testAccount";
 
 async function signOut() {
@@ -76,4 +82,15 @@ describe("token refresh", () => {
     expect(await screen.findByText(/Your sign-in has expired/)).toBeVisible();
     expect(app.getPathname()).toBe("/profile");
   });
+});
+
+it("opens no second connection when Android recreates the activity", async () => {
+  await createTestAccount();
+  const { runtime } = await renderApp();
+  const openDatabase = jest.spyOn(phone.databaseStorage, "open");
+
+  await remountApp(runtime);
+
+  expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  expect(openDatabase).not.toHaveBeenCalled();
 });

@@ -16,16 +16,27 @@ export async function renderApp({ route = "/" } = {}) {
   phone.killApp();
 
   const runtime = createRuntime(phone);
-  const { getPathname } = await renderRouter(ROUTES_DIRECTORY, {
-    initialUrl: route,
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
-  });
+  const { getPathname } = await renderRoutes(runtime, route);
   await simulateEvent(() => startApp(runtime));
   return {
     runtime,
     getPathname,
     getAccount: () => runtime.stores.session.getState().account,
   };
+}
+
+/** Mounts the screens again in the same process, as when Android recreates the activity. */
+export async function remountApp(runtime) {
+  await cleanup();
+  await renderRoutes(runtime, "/");
+  await flushUpdates();
+}
+
+function renderRoutes(runtime, initialUrl) {
+  return renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+  });
 }
 
 export async function advanceTime(durationMs) {

@@ -10,16 +10,29 @@ export function TermsAgreement(): ReactNode {
   return (
     <View>
       <AppText variant="caption" color="textMuted">
-        By creating an account you agree to our terms and to how we handle your data.
+        By creating an account you agree to our
       </AppText>
       <View style={styles.links}>
-        <TextLink label="Terms" onPress={() => router.navigate("/legal/terms")} />
-        <TextLink label="Privacy" onPress={() => router.navigate("/legal/privacy")} />
+        <TextLink label="Terms of use" onPress={() => router.navigate("/legal/terms")} />
+        <AppText variant="caption" color="textMuted">
+          and
+        </AppText>
+        <TextLink
+          label="Privacy policy"
+          onPress={() => router.navigate("/legal/privacy")}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xl },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+    // Offsets the links' touch targets, so that the two lines read as one sentence.
+    marginTop: -SPACING.sm,
+  },
 });

@@ -1,5 +1,6 @@
+import { useScrollToTop } from "expo-router";
 import { useBottomTabBarHeight } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedScrollHandler,
@@ -23,6 +24,8 @@ interface SceneScreenProps {
 export function SceneScreen({ scene, children }: SceneScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomTabBarHeight() + SPACING.lg;
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) =>
     scrollOffset.set(event.contentOffset.y),
@@ -34,6 +37,7 @@ export function SceneScreen({ scene, children }: SceneScreenProps): ReactNode {
   return (
     <Screen isFullBleed statusBarStyle={scene.contentStyle}>
       <Animated.ScrollView
+        ref={scrollViewRef}
         bounces={false}
         onScroll={handleScroll}
         contentContainerStyle={{ paddingBottom }}

@@ -13,6 +13,11 @@ export function SupportSection(): ReactNode {
       <ListGroup>
         <ListRow icon="help-buoy" label="Get support now" onPress={openSupportSheet} />
         <ListRow
+          icon="heart"
+          label="My support plan"
+          onPress={() => router.navigate("/support-plan")}
+        />
+        <ListRow
           icon="information-circle"
           label="Not medical care"
           onPress={() => router.navigate("/legal/notice")}

@@ -32,7 +32,11 @@ export function RootStack(): ReactNode {
   const isAnySheetOpen = useIsAnySheetOpen();
   const pushOptions = useStackOptions("default");
   const fadeOptions = useStackOptions("fade");
-  const slideUpOptions = useStackOptions("slide_from_bottom");
+  const slideUpOptions = {
+    ...useStackOptions("slide_from_bottom"),
+    // On iOS 26, the default lets a drag on the player's scrubber start the back gesture.
+    fullScreenGestureEnabled: false,
+  };
 
   const signedInRoute = hasProfile ? "/" : "/name";
   const entryRoute = isSignedIn ? signedInRoute : "/welcome";

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
 import { useBottomTabBarHeight } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SCREEN_PADDING, SIZES, SPACING } from "../../constants/tokens";
 import type { PagedRows } from "../../hooks/useDatabaseQuery";
@@ -28,6 +29,8 @@ export function TabList<Row extends { id: string }>({
   createAction,
 }: TabListProps<Row>): ReactNode {
   const buttonBottom = useBottomTabBarHeight() + SPACING.lg;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   if (status !== "success" || rows.length === 0) {
     return (
@@ -44,6 +47,7 @@ export function TabList<Row extends { id: string }>({
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => {

@@ -1,5 +1,6 @@
+import { useScrollToTop } from "expo-router";
 import { useBottomTabBarHeight } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
 
@@ -10,8 +11,13 @@ interface TabScrollViewProps {
 /** Padded, scrolling content of a tab that ends above the tab bar. */
 export function TabScrollView({ children }: TabScrollViewProps): ReactNode {
   const paddingBottom = useBottomTabBarHeight() + SPACING.lg;
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );

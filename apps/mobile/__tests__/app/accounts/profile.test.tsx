@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { sql } from "drizzle-orm";
 import { PALETTES } from "../../../constants/palettes";
+import { phone } from "../../support/fixtures";
 import { enterText, pressControl, renderApp } from "../../support/renderApp";
 import { createTestAccount } from "../../support/testAccount";
 
@@ -92,7 +93,17 @@ it("keeps the chosen appearance across a relaunch", async () => {
   });
 });
 
+it("says when the appearance could not be saved", async () => {
+  await pressControl(/^Appearance/);
+  phone.settingsStorage.setItem.mockRejectedValueOnce(new Error("No space left"));
+
+  await pressControl("Ember", "radio");
+
+  expect(screen.getByText(/^That didn't work/)).toBeVisible();
+});
+
 it.each([
+  ["My support plan", "/support-plan"],
   ["Restore from a file", "/restore"],
   ["Not medical care", "/legal/notice"],
   ["Privacy", "/legal/privacy"],
