@@ -70,6 +70,7 @@ const config: ExpoConfig = {
       { image: "./assets/logo.png", imageWidth: 200, backgroundColor: NIGHT_COLOR },
     ],
     "./plugins/withHiddenRecentsPreview",
+    "./plugins/withMediaBackupExclusion",
     ...getFirebasePlugins(),
   ],
 };
