@@ -21,8 +21,13 @@ export interface AudioOutput {
   setVolume(volume: number): void;
 }
 
-// External playback hands the file to an AirPlay receiver, which does not loop it.
-const PLAYER_OPTIONS = { updateInterval: 500, allowsExternalPlayback: false };
+const PLAYER_OPTIONS = {
+  updateInterval: 500,
+  // External playback hands the file to an AirPlay receiver, which does not loop it.
+  allowsExternalPlayback: false,
+  // Otherwise iOS deactivates the session 100 ms after a pause, even if the next track is loading.
+  keepAudioSessionActive: true,
+};
 
 const LOCK_SCREEN_OPTIONS = {
   showSeekForward: true,
@@ -66,7 +71,9 @@ export function createDeviceAudioOutput(): AudioOutput {
       player.volume = 1;
       subscription = player.addListener("playbackStatusUpdate", (event) => {
         // An event does not name its track and may have been queued for the previous one.
-        const { currentTime, duration, playing } = player.currentStatus;
+        const { currentTime, duration, playing, isLoaded } = player.currentStatus;
+        // Android reports a started player as paused until its track has loaded.
+        if (!isLoaded && !event.error) return;
         onStatus({
           positionSec: currentTime,
           durationSec: duration,

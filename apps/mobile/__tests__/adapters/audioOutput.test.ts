@@ -29,7 +29,7 @@ beforeEach(() => {
   listeners = new Set();
   player = {
     paused: true,
-    currentStatus: { currentTime: 2, duration: 300, playing: false },
+    currentStatus: { currentTime: 2, duration: 300, playing: false, isLoaded: true },
     pause: jest.fn(),
     replace: jest.fn(),
     seekTo: jest.fn(),
@@ -60,13 +60,21 @@ it("creates no player until a track is loaded", () => {
   expect(createAudioPlayer).not.toHaveBeenCalled();
 });
 
-it("reuses one player without external playback", () => {
+it("reuses one player", () => {
   output.loadTrack(LOOP, jest.fn());
   output.loadTrack(GUIDED, jest.fn());
 
-  expect(createAudioPlayer.mock.calls).toEqual([
-    [null, { updateInterval: 500, allowsExternalPlayback: false }],
-  ]);
+  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["reports its status twice a second", { updateInterval: 500 }],
+  ["does not hand the file to an AirPlay receiver", { allowsExternalPlayback: false }],
+  ["keeps the audio session active between tracks", { keepAudioSessionActive: true }],
+])("creates a player that %s", (_behavior, expectedOptions) => {
+  output.loadTrack(LOOP, jest.fn());
+
+  expect(createAudioPlayer.mock.lastCall).toMatchObject([null, expectedOptions]);
 });
 
 it("shows the track on the lock screen with 15-second skips", () => {
@@ -112,9 +120,20 @@ it("reports a started player that waits for data as playing", () => {
   expect(onStatus.mock.lastCall).toMatchObject([{ isPlaying: true }]);
 });
 
-it("reports a player error", () => {
+it("reports no status while the track is loading", () => {
   const onStatus = jest.fn();
   output.loadTrack(GUIDED, onStatus);
+  player.currentStatus.isLoaded = false;
+
+  emitEvent({ playing: false });
+
+  expect(onStatus).not.toHaveBeenCalled();
+});
+
+it("reports a track that fails to load", () => {
+  const onStatus = jest.fn();
+  output.loadTrack(GUIDED, onStatus);
+  player.currentStatus.isLoaded = false;
 
   emitEvent({ error: "Source error" });
 

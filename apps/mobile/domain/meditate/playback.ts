@@ -76,17 +76,25 @@ function measurePlayedSec(
   const hasWrapped = offsetSec < 0 && isLooping(playback.meditation);
   const deltaSec = hasWrapped ? offsetSec + playback.durationSec : offsetSec;
   const isSeek = deltaSec < 0 || deltaSec > elapsedSec + POSITION_TOLERANCE_SEC;
-  // Of a seek, only the audio between the previous status and the jump was heard.
+  // After a seek, only the audio between the previous status and the seek counts.
   return isSeek ? Math.min(elapsedSec, POSITION_TOLERANCE_SEC) : deltaSec;
 }
 
-function getPhase(status: PlayerStatus, sleepTimer: SleepTimer | null): PlaybackPhase {
-  const isAtEnd =
-    status.durationSec > 0 &&
-    status.positionSec >= status.durationSec - POSITION_TOLERANCE_SEC;
+function hasTrackEnded(status: PlayerStatus): boolean {
+  const { positionSec, durationSec, didJustFinish, isPlaying } = status;
+  const isAtEnd = durationSec > 0 && positionSec >= durationSec - POSITION_TOLERANCE_SEC;
+  // iOS sends `didJustFinish` for playing to the end, but not for seeking to it while paused.
+  return isAtEnd && (didJustFinish || !isPlaying);
+}
+
+function getPhase(
+  meditation: Meditation,
+  status: PlayerStatus,
+  sleepTimer: SleepTimer | null,
+): PlaybackPhase {
   if (status.hasFailed) return "failed";
-  if ((status.didJustFinish && isAtEnd) || sleepTimer?.remainingSec === 0)
-    return "finished";
+  if (sleepTimer?.remainingSec === 0) return "finished";
+  if (!isLooping(meditation) && hasTrackEnded(status)) return "finished";
   return status.isPlaying ? "playing" : "paused";
 }
 
@@ -100,7 +108,7 @@ export function applyPlayerStatus(
     playback.sleepTimer && advanceSleepTimer(playback.sleepTimer, playedSec);
   return {
     ...playback,
-    phase: getPhase(status, sleepTimer),
+    phase: getPhase(playback.meditation, status, sleepTimer),
     positionSec: status.positionSec,
     durationSec: status.durationSec > 0 ? status.durationSec : playback.durationSec,
     sampledAtMs: nowMs,
@@ -109,6 +117,7 @@ export function applyPlayerStatus(
   };
 }
 
+/** Moves the position ahead of the player's next status, which alone changes the phase. */
 export function applySeek(
   playback: Playback,
   positionSec: number,
@@ -121,7 +130,7 @@ export function applySeek(
     didJustFinish: false,
     hasFailed: false,
   };
-  return applyPlayerStatus(playback, status, nowMs);
+  return { ...applyPlayerStatus(playback, status, nowMs), phase: playback.phase };
 }
 
 /** A skip wraps around in a looping track, and stops at either end of any other. */

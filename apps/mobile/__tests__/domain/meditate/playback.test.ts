@@ -17,8 +17,9 @@ function createPlayingPlayback(meditation, positionSec = 0) {
   };
 }
 
-function advancePlayback(playback, { elapsedMs, jumpSec = 0 }) {
-  const positionSec = (playback.positionSec + elapsedMs / 1000 + jumpSec) % LOOP_SEC;
+function advancePlayback(playback, { elapsedMs, seekOffsetSec = 0 }) {
+  const positionSec =
+    (playback.positionSec + elapsedMs / 1000 + seekOffsetSec) % LOOP_SEC;
   const status = { positionSec, durationSec: LOOP_SEC, isPlaying: true };
   return applyPlayerStatus(playback, status, playback.sampledAtMs + elapsedMs);
 }
@@ -30,7 +31,10 @@ describe("applyPlayerStatus", () => {
       "any seeks",
       {
         elapsedMs: fc.integer({ min: 0, max: 500 }),
-        jumpSec: fc.oneof(fc.constant(0), fc.integer({ min: 2, max: LOOP_SEC - 2 })),
+        seekOffsetSec: fc.oneof(
+          fc.constant(0),
+          fc.integer({ min: 2, max: LOOP_SEC - 2 }),
+        ),
       },
     ],
   ])("counts exactly the elapsed time with %s", (_case, stepFields) => {

@@ -96,12 +96,12 @@ describe("chooseSuggestion", () => {
   it("puts a low mood before every other signal", () => {
     fc.assert(
       fc.property(catalogueArbitrary, contextArbitrary, (catalogue, context) => {
-        const gentle = createCandidate("a", {
+        const lowMoodMeditation = createCandidate("a", {
           category: context.category,
           forLowMood: true,
         });
 
-        const suggestion = chooseSuggestion([...catalogue, gentle], {
+        const suggestion = chooseSuggestion([...catalogue, lowMoodMeditation], {
           ...context,
           mood: 1,
         });

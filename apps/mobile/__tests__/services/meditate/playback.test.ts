@@ -2,6 +2,7 @@ import { signOut } from "../../../services/auth/session";
 import {
   pausePlayback,
   resumePlayback,
+  seekPlayback,
   skipPlayback,
 } from "../../../services/meditate/playbackControls";
 import { getPlayback } from "../../../services/meditate/playbackState";
@@ -67,14 +68,14 @@ describe("a slow download", () => {
   let finishDownload;
 
   beforeEach(async () => {
-    const gate = Promise.withResolvers();
+    const responseDelay = Promise.withResolvers();
     server.respondOnce("GET /media/file", (_request, respond) =>
-      gate.promise.then(respond),
+      responseDelay.promise.then(respond),
     );
     const playbackStart = startPlayback(account, rainOnTheLake);
     await flushBackgroundWork();
     finishDownload = () => {
-      gate.resolve();
+      responseDelay.resolve();
       return playbackStart;
     };
   });
@@ -103,6 +104,18 @@ describe("a slow download", () => {
 
     expect(player.state.track).toBeNull();
   });
+});
+
+it.each([
+  ["finishes a guided meditation", firstLight, "finished"],
+  ["does not finish a loop", rainOnTheLake, "paused"],
+])("a seek to the end while paused %s", async (_behavior, meditation, expectedPhase) => {
+  await startPlayback(account, meditation);
+  pausePlayback(account);
+
+  await seekPlayback(account, meditation.durationSec);
+
+  expect(getPlayback(account).phase).toBe(expectedPhase);
 });
 
 describe("while a meditation plays", () => {
