@@ -34,11 +34,15 @@ export interface FileStorage {
 // The native modules report an HTTP status only in the error's message.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
+/** A download exposes no response body, so its status stands for the API's error code. */
+export function convertDownloadStatus(status: number): RequestError {
+  return new RequestError(status === 401 ? "token_invalid" : "media_unavailable");
+}
+
 function convertDownloadError(error: unknown, signal: AbortSignal): RequestError {
   if (signal.aborted) return new RequestError("cancelled");
   const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
-  if (status === undefined) return new RequestError("offline");
-  return new RequestError(status === "401" ? "token_invalid" : "media_unavailable");
+  return status ? convertDownloadStatus(Number(status)) : new RequestError("offline");
 }
 
 function describeFile(file: File): StoredFile {

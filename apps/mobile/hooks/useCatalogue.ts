@@ -8,7 +8,7 @@ import {
   type PlaybackConditions,
 } from "../domain/meditate/meditation";
 import { runInBackground } from "../services/errorReporting";
-import { refreshCatalogue } from "../services/meditate/catalogue";
+import { syncMedia } from "../services/meditate/mediaSync";
 import { useIsOnline } from "./useDevice";
 import { useIsSubscriber } from "./useEntitlement";
 
@@ -29,12 +29,17 @@ export function useCatalogue(): CatalogueResult {
     status: catalogue ? "success" : uncachedStatus,
     meditations: catalogue ?? [],
     error,
-    reload: () => runInBackground(account.runtime, refreshCatalogue(account)),
+    reload: () => runInBackground(account.runtime, syncMedia(account)),
   };
 }
 
+/** Also finds a meditation that left the catalogue after its playback started. */
 export function useMeditation(meditationId: string): Meditation | undefined {
-  return useCatalogue().meditations.find(({ id }) => id === meditationId);
+  const { meditations } = useCatalogue();
+  const currentMeditation = useStore(useAccount().stores.playback, ({ playback }) =>
+    playback?.meditation.id === meditationId ? playback.meditation : undefined,
+  );
+  return meditations.find(({ id }) => id === meditationId) ?? currentMeditation;
 }
 
 export function useArtworkUri(meditationId: string): string | undefined {

@@ -1,9 +1,10 @@
-import axios from "axios";
-import type {
-  DownloadRequest,
-  FileDirectory,
-  FileStorage,
-  StoredFile,
+import axios, { isAxiosError } from "axios";
+import {
+  convertDownloadStatus,
+  type DownloadRequest,
+  type FileDirectory,
+  type FileStorage,
+  type StoredFile,
 } from "../../adapters/fileStorage";
 import { convertAxiosError } from "../../lib/apiResponse";
 
@@ -20,7 +21,8 @@ async function fetchBlob({ url, onProgress, ...config }: DownloadRequest): Promi
     });
     return response.data;
   } catch (error) {
-    throw convertAxiosError(error);
+    const status = isAxiosError(error) ? error.response?.status : undefined;
+    throw status ? convertDownloadStatus(status) : convertAxiosError(error);
   }
 }
 

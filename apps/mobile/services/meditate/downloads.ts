@@ -4,6 +4,7 @@ import { hasErrorCode } from "../../domain/requestError";
 import type { Transfer } from "../../store/downloadStore";
 import { runInBackground } from "../errorReporting";
 import type { Account } from "../runtime";
+import { fetchCatalogue } from "./catalogue";
 import { fetchMediaFile, readCaptions, removeObsoleteFiles } from "./mediaFiles";
 
 function getTransfer(account: Account, meditationId: string): Transfer | undefined {
@@ -68,6 +69,9 @@ async function runTransfer(
     // The native download reports a full disk and a lost connection alike.
     if (hasErrorCode(error, "offline"))
       await requireFreeSpace(account, meditation.audioSizeBytes);
+    // The server stops serving a replaced version, so a retry needs the new paths.
+    if (hasErrorCode(error, "media_unavailable"))
+      runInBackground(account.runtime, fetchCatalogue(account));
     throw error;
   } finally {
     setTransfer(account, meditation.id, undefined);

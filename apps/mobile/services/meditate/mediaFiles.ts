@@ -31,6 +31,10 @@ export async function loadMediaFiles(account: Account): Promise<void> {
   account.stores.downloads.setState({ files });
 }
 
+function throwIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new RequestError("cancelled");
+}
+
 /** Downloads to a temporary name, so a file with its final name is always complete. */
 export async function fetchMediaFile(
   account: Account,
@@ -38,7 +42,7 @@ export async function fetchMediaFile(
   { role, remotePath, isValid, ...request }: MediaRequest,
 ): Promise<MediaFile> {
   // A download would recreate the directory of an account that has just been deleted.
-  if (request.signal.aborted) throw new RequestError("cancelled");
+  throwIfCancelled(request.signal);
 
   const directory = getMediaDirectory(account);
   const key = { meditationId: meditation.id, version: meditation.version, role };
@@ -49,6 +53,8 @@ export async function fetchMediaFile(
     const partialFile = await account.api.authorize((headers) =>
       directory.downloadFile(partialName, { ...request, url, headers }),
     );
+    // The native download ignores a cancellation that arrives before its request starts.
+    throwIfCancelled(request.signal);
     if (isValid && !(await isValid(partialFile)))
       throw new RequestError("response_invalid");
     const file = { ...key, ...(await directory.renameFile(partialName, finalName)) };

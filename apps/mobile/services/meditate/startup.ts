@@ -1,15 +1,16 @@
 import { subscribeToResume } from "../deviceEvents";
 import { reportError, runInBackground } from "../errorReporting";
 import type { Account } from "../runtime";
-import { loadCachedCatalogue, refreshCatalogue } from "./catalogue";
+import { loadCachedCatalogue } from "./catalogue";
 import { cancelAllDownloads } from "./downloads";
 import { loadMediaFiles } from "./mediaFiles";
+import { syncMedia } from "./mediaSync";
 import { stopPlayback } from "./playbackControls";
 
 /** Loads what is cached on the phone, and refreshes it without waiting for the network. */
 export async function startMediaServices(account: Account): Promise<void> {
   const { runtime } = account;
-  const refresh = (): void => runInBackground(runtime, refreshCatalogue(account));
+  const startSync = (): void => runInBackground(runtime, syncMedia(account));
   // An unreadable cache is fetched again, so it does not keep the account from opening.
   const handleCacheError = (error: unknown): void => reportError(runtime, error);
 
@@ -21,8 +22,8 @@ export async function startMediaServices(account: Account): Promise<void> {
     cancelAllDownloads(account);
   });
   account.stores.auth.subscribe((state, previousState) => {
-    if (previousState.isTokenRejected && !state.isTokenRejected) refresh();
+    if (previousState.isTokenRejected && !state.isTokenRejected) startSync();
   });
-  subscribeToResume(account, refresh);
-  refresh();
+  subscribeToResume(account, startSync);
+  startSync();
 }

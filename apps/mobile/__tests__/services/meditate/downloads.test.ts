@@ -92,6 +92,17 @@ describe("downloading", () => {
     expect(listDownloadedNames()).toEqual([]);
   });
 
+  it("leaves no file when the transfer completes after its cancellation", async () => {
+    account.stores.downloads.subscribe(({ transfers }) => {
+      if (transfers[rainOnTheLake.id]?.fraction === 1)
+        cancelDownload(account, rainOnTheLake.id);
+    });
+
+    await saveForOffline(account, rainOnTheLake);
+
+    expect(listDownloadedNames()).toEqual([]);
+  });
+
   it("removes the partial file of a killed app at the next launch", async () => {
     server.respondOnce(FILE_ROUTE, createPendingResponse);
     void saveForOffline(account, rainOnTheLake);

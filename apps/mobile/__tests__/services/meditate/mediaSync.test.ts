@@ -1,6 +1,6 @@
-import { refreshCatalogue } from "../../../services/meditate/catalogue";
 import { saveForOffline } from "../../../services/meditate/downloads";
 import { getCatalogueKey } from "../../../services/meditate/mediaLocations";
+import { syncMedia } from "../../../services/meditate/mediaSync";
 import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";
 import {
@@ -59,7 +59,7 @@ describe("a downloaded meditation", () => {
   it("is replaced by its new version", async () => {
     server.media.publishMeditation(SECOND_VERSION);
 
-    await refreshCatalogue(account);
+    await syncMedia(account);
 
     expect(listDownloadedNames()).toEqual(["rain-on-the-lake.v2.audio.m4a"]);
   });
@@ -70,7 +70,7 @@ describe("a downloaded meditation", () => {
       respondWithArtwork(),
     );
     server.respondOnce("GET /media/file", createCaptivePortalResponse);
-    await refreshCatalogue(account);
+    await syncMedia(account);
 
     await startPlayback(account, SECOND_VERSION);
 
@@ -81,7 +81,7 @@ describe("a downloaded meditation", () => {
     await startPlayback(account, rainOnTheLake);
     server.media.publishMeditation(SECOND_VERSION);
 
-    await refreshCatalogue(account);
+    await syncMedia(account);
 
     expect(listDownloadedNames()).toContain("rain-on-the-lake.v1.audio.m4a");
   });
