@@ -1,6 +1,7 @@
 import type { Meditation } from "@stillmere/shared/schemas";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
+import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "../context/AccountContext";
 import { findCaptionText } from "../domain/meditate/captions";
@@ -22,6 +23,7 @@ import {
   stopPlayback,
 } from "../services/meditate/playbackControls";
 import { startPlayback } from "../services/meditate/startPlayback";
+import { useLifecycleState } from "./useDevice";
 import { useOpenPaywall } from "./usePaywall";
 
 interface PlaybackControls {
@@ -33,15 +35,32 @@ interface PlaybackControls {
   setSleepTimer: (minutes: SleepTimerMinutes | null) => void;
 }
 
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
 /** Renders twice a second while audio plays. Prefer `usePlaybackPhase` where it suffices. */
 export function usePlayback(): Playback | null {
-  return useStore(useAccount().stores.playback, (state) => state.playback);
+  const store = useAccount().stores.playback;
+  // In the background, Android queues view updates, and a soundscape can play all night.
+  const isInBackground = useLifecycleState() === "background";
+  return useSyncExternalStore(
+    isInBackground ? skipSubscription : store.subscribe,
+    () => store.getState().playback,
+  );
 }
 
 /** Undefined unless `meditationId` is the current meditation. */
 export function usePlaybackPhase(meditationId: string): PlaybackPhase | undefined {
   return useStore(useAccount().stores.playback, ({ playback }) =>
     playback?.meditation.id === meditationId ? playback.phase : undefined,
+  );
+}
+
+/** The meditation that is loading, playing or paused. */
+export function useMeditationInProgress(): Meditation | null {
+  return useStore(useAccount().stores.playback, ({ playback }) =>
+    playback && isInProgress(playback.phase) ? playback.meditation : null,
   );
 }
 

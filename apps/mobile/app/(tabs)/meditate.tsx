@@ -6,11 +6,16 @@ import { MeditationLibrary } from "../../components/meditate/MeditationLibrary";
 import { TabHeader } from "../../components/shell/TabHeader";
 import { IconButton } from "../../components/ui/IconButton";
 import { Screen } from "../../components/ui/Screen";
+import { useCatalogue } from "../../hooks/useCatalogue";
+import { useFavoriteIds } from "../../hooks/useFavorites";
 
 export default function MeditateRoute(): ReactNode {
   const router = useRouter();
   const [category, setCategory] = useState<MeditationCategory | null>(null);
   const [showsOnlyFavorites, setShowsOnlyFavorites] = useState(false);
+  const hasCatalogueFailed = useCatalogue().status === "error";
+  const hasFavorites = useFavoriteIds().length > 0;
+  const canFilter = !hasCatalogueFailed && (hasFavorites || !showsOnlyFavorites);
 
   function handleClearFilters(): void {
     setCategory(null);
@@ -38,7 +43,7 @@ export default function MeditateRoute(): ReactNode {
           </>
         }
       />
-      <CategoryChips selectedCategory={category} onSelect={setCategory} />
+      {canFilter && <CategoryChips selectedCategory={category} onSelect={setCategory} />}
       <MeditationLibrary
         category={category}
         showsOnlyFavorites={showsOnlyFavorites}

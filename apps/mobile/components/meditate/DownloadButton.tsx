@@ -17,6 +17,13 @@ import { IconButton } from "../ui/IconButton";
 const RING_WIDTH = 3;
 const RING_RADIUS = (SIZES.touchTarget - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const RING_SHAPE = {
+  cx: "50%",
+  cy: "50%",
+  r: RING_RADIUS,
+  fill: "none",
+  strokeWidth: RING_WIDTH,
+};
 
 interface DownloadButtonProps {
   meditation: Meditation;
@@ -62,20 +69,17 @@ export function DownloadButton({
   return (
     <View>
       <IconButton
-        icon="close"
+        icon="stop"
         label={`Cancel download of ${title}`}
         variant={variant}
         onPress={() => cancellation.mutate(id)}
       />
       <View aria-hidden style={styles.ring}>
         <Svg width={SIZES.touchTarget} height={SIZES.touchTarget}>
+          <Circle {...RING_SHAPE} stroke={colors.primary} strokeOpacity={0.25} />
           <Circle
-            cx="50%"
-            cy="50%"
-            r={RING_RADIUS}
-            fill="none"
+            {...RING_SHAPE}
             stroke={colors.primary}
-            strokeWidth={RING_WIDTH}
             strokeLinecap="round"
             strokeDasharray={[fraction * RING_LENGTH, RING_LENGTH]}
           />

@@ -6,6 +6,7 @@ import { formatLength } from "../../domain/meditate/meditation";
 import { useAvailability } from "../../hooks/useCatalogue";
 import type { Download } from "../../hooks/useDownloads";
 import { useOpenMeditation } from "../../hooks/usePlayback";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { PressableScale } from "../ui/PressableScale";
 import { Cover } from "./Cover";
@@ -22,6 +23,7 @@ export function DownloadItem({
 }: DownloadItemProps): ReactNode {
   const openMeditation = useOpenMeditation(meditation);
   const isLocked = useAvailability(meditation) === "locked";
+  const showsCover = useHasWidthForDecoration();
   const details = [
     isLocked ? "Locked" : formatLength(meditation),
     formatFileSize(sizeBytes),
@@ -33,7 +35,7 @@ export function DownloadItem({
         onPress={openMeditation}
         style={styles.summary}
       >
-        <Cover meditationId={meditation.id} style={styles.cover} />
+        {showsCover && <Cover meditationId={meditation.id} style={styles.cover} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{meditation.title}</AppText>
           <AppText variant="caption" color="textMuted">

@@ -19,6 +19,7 @@ import { Cover } from "./Cover";
 interface MeditationCardProps {
   meditation: Meditation;
   isFavorite: boolean;
+  isFullWidth: boolean;
 }
 
 interface CoverBadge {
@@ -42,6 +43,7 @@ function listDetails(
 export function MeditationCard({
   meditation,
   isFavorite,
+  isFullWidth,
 }: MeditationCardProps): ReactNode {
   const availability = useAvailability(meditation);
   const isDownloaded = useIsDownloaded(meditation.id);
@@ -64,7 +66,11 @@ export function MeditationCard({
     >
       <Cover
         meditationId={meditation.id}
-        style={[styles.cover, availability === "offline" && styles.dimmed]}
+        style={[
+          styles.cover,
+          isFullWidth && styles.fullWidthCover,
+          availability === "offline" && styles.dimmed,
+        ]}
       >
         <View style={styles.badges}>
           {visibleBadges.map(({ icon }) => (
@@ -86,6 +92,7 @@ export function MeditationCard({
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 9 / 8, borderRadius: RADIUS.card },
+  fullWidthCover: { aspectRatio: 5 / 2 },
   dimmed: { opacity: 0.45 },
   badges: { position: "absolute", top: 10, right: 10, flexDirection: "row", gap: 6 },
   badge: {

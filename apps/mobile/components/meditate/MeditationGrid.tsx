@@ -4,12 +4,16 @@ import { useBottomTabBarHeight } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { ConnectionNotice } from "../shell/ConnectionNotice";
 import { Skeleton } from "../ui/Skeleton";
 import { MeditationCard } from "./MeditationCard";
 
 const CELL_PADDING = SPACING.md / 2;
 const SKELETON_COUNT = 6;
+
+/** In a narrower window, relative to the text size, two columns would break a title's words. */
+const TWO_COLUMN_MIN_WINDOW_WIDTH = 260;
 
 interface MeditationGridProps {
   meditations: Meditation[];
@@ -21,19 +25,24 @@ export function MeditationGrid({
   favoriteIds,
 }: MeditationGridProps): ReactNode {
   const paddingBottom = useBottomTabBarHeight() + SPACING.sm;
+  const isSingleColumn = useScaledWindow().width < TWO_COLUMN_MIN_WINDOW_WIDTH;
   return (
     <FlashList
       data={meditations}
-      numColumns={2}
+      numColumns={isSingleColumn ? 1 : 2}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <MeditationCard meditation={item} isFavorite={favoriteIds.includes(item.id)} />
+          <MeditationCard
+            meditation={item}
+            isFavorite={favoriteIds.includes(item.id)}
+            isFullWidth={isSingleColumn}
+          />
         </View>
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ConnectionNotice offlineMessage="Offline. Your downloads still play." />
+          <ConnectionNotice offlineMessage="Offline. Only downloads play." />
           {/* Adds the header's gap only while the notice is shown. */}
           <View />
         </View>

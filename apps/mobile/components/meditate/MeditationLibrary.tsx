@@ -10,7 +10,7 @@ import { MeditationGrid, MeditationGridSkeleton } from "./MeditationGrid";
 
 const NO_FAVORITES = {
   title: "No favourites here yet",
-  message: "Tap the heart on any session.",
+  message: "Open a session and tap its heart.",
 };
 
 const NO_MEDITATIONS = {

@@ -5,11 +5,10 @@ import { formatLength } from "../../domain/meditate/meditation";
 import { useAvailability, useMeditation } from "../../hooks/useCatalogue";
 import { useOpenMeditation } from "../../hooks/usePlayback";
 import { ActionCard } from "./ActionCard";
-import { Cover } from "./Cover";
 
 // An offer stays in its conversation, so it can outlast the plan or the connection.
 const PRESENTATIONS = {
-  playable: { icon: "play", note: "Whenever you're ready" },
+  playable: { icon: "play", note: "Now or later" },
   locked: { icon: "lock-closed", note: "Locked" },
   offline: { icon: "cloud-offline", note: "Connect to play" },
 } as const;
@@ -33,7 +32,6 @@ function OfferCard({ meditation }: OfferCardProps): ReactNode {
   const openMeditation = useOpenMeditation(meditation);
   return (
     <ActionCard
-      header={<Cover meditationId={meditation.id} style={styles.cover} />}
       overline="If it would help"
       title={meditation.title}
       details={[formatLength(meditation), note]}
@@ -45,6 +43,5 @@ function OfferCard({ meditation }: OfferCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: "stretch", overflow: "hidden" },
-  cover: { height: 104, borderRadius: 0 },
+  card: { alignSelf: "stretch" },
 });

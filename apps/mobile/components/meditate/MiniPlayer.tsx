@@ -6,6 +6,7 @@ import { formatDuration } from "../../domain/dateFormat";
 import { isLooping } from "../../domain/meditate/meditation";
 import type { Playback } from "../../domain/meditate/playback";
 import { usePlayback, usePlaybackControls } from "../../hooks/usePlayback";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { FadeIn } from "../ui/FadeIn";
@@ -28,6 +29,7 @@ export function MiniPlayer(): ReactNode {
   const router = useRouter();
   const playback = usePlayback();
   const controls = usePlaybackControls();
+  const showsCover = useHasWidthForDecoration();
   if (!playback || playback.phase === "finished") return null;
 
   const { meditation, phase } = playback;
@@ -39,7 +41,7 @@ export function MiniPlayer(): ReactNode {
           onPress={() => router.navigate(`/player/${meditation.id}`)}
           style={styles.summary}
         >
-          <Cover meditationId={meditation.id} style={styles.cover} />
+          {showsCover && <Cover meditationId={meditation.id} style={styles.cover} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {meditation.title}
@@ -49,19 +51,19 @@ export function MiniPlayer(): ReactNode {
             </AppText>
           </View>
         </PressableScale>
-        {phase === "playing" ? (
+        {phase === "playing" && (
           <IconButton
             icon="pause"
             label="Pause"
             variant="plain"
             onPress={controls.pause}
           />
-        ) : (
+        )}
+        {phase === "paused" && (
           <IconButton
             icon="play"
             label="Play"
             variant="plain"
-            isDisabled={phase === "loading"}
             onPress={() => controls.play(meditation)}
           />
         )}
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     boxShadow: FLOATING_SHADOW,
   },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  summary: { flex: 1, flexDirection: "row", alignItems: "center" },
   cover: { width: 44, height: 44, borderRadius: 14 },
-  text: { flex: 1 },
+  text: { flex: 1, marginLeft: SPACING.md },
 });

@@ -2,6 +2,7 @@ import type { Meditation } from "@stillmere/shared/schemas";
 import type { ReactNode } from "react";
 import { formatCount } from "../../domain/text";
 import { useRemoveDownloads } from "../../hooks/useDownloads";
+import { useMeditationInProgress } from "../../hooks/usePlayback";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
 interface RemoveDownloadsSheetProps {
@@ -16,15 +17,23 @@ export function RemoveDownloadsSheet({
   onClose,
 }: RemoveDownloadsSheetProps): ReactNode {
   const removal = useRemoveDownloads();
+  const currentMeditation = useMeditationInProgress();
   const meditationIds = meditations.map(({ id }) => id);
   const singleTitle = meditations.length === 1 ? meditations[0]?.title : undefined;
+  const stopsPlayback =
+    currentMeditation !== null && meditationIds.includes(currentMeditation.id);
+  const message = `You'll need a connection to play ${singleTitle ? "it" : "them"} again. Your favourites and listening history stay.`;
   return (
     <ConfirmationSheet
       isOpen={isOpen}
       onClose={onClose}
       title={`Remove ${singleTitle ?? formatCount(meditations.length, "download")}?`}
-      message={`You'll need a connection to play ${singleTitle ? "it" : "them"} again. Your favourites and listening history stay.`}
-      confirmLabel="Remove"
+      message={
+        stopsPlayback
+          ? `${singleTitle ? "It" : currentMeditation.title} will stop playing. ${message}`
+          : message
+      }
+      confirmLabel={stopsPlayback ? "Stop and remove" : "Remove"}
       isBusy={removal.isPending}
       onConfirm={() => removal.mutate(meditationIds, { onSettled: onClose })}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { showsCaptionsSetting } from "../../domain/meditate/captions";
 import { useCaptionText } from "../../hooks/usePlayback";
@@ -7,20 +7,34 @@ import { useSetting } from "../../hooks/useSetting";
 import { AppText } from "../ui/AppText";
 import { ChipGroup } from "../ui/Chip";
 import { FadeIn } from "../ui/FadeIn";
+import { ScreenWakeLock } from "../ui/ScreenWakeLock";
 import { PlayerChip } from "./PlayerChip";
 import { getScrimColor, PANEL_SCRIM_OPACITY } from "./scrim";
 
+/** Reserved for a cue of three lines, so that the controls below do not move between cues. */
+const CAPTION_AREA_HEIGHT = 110;
+
+interface CaptionsProps {
+  isPlaying: boolean;
+}
+
 /** The sentence being spoken, if the user turned captions on. */
-export function Captions(): ReactNode {
+export function Captions({ isPlaying }: CaptionsProps): ReactNode {
   const [showsCaptions] = useSetting(showsCaptionsSetting);
   const text = useCaptionText();
-  if (!showsCaptions || text === null) return null;
+  const { fontScale } = useWindowDimensions();
+  if (!showsCaptions) return null;
   return (
-    <FadeIn key={text} style={styles.caption}>
-      <AppText variant="bodyMedium" align="center">
-        {text}
-      </AppText>
-    </FadeIn>
+    <View style={[styles.area, { minHeight: CAPTION_AREA_HEIGHT * fontScale }]}>
+      {isPlaying && <ScreenWakeLock tag="captions" />}
+      {text !== null && (
+        <FadeIn key={text} style={styles.caption}>
+          <AppText variant="bodyMedium" align="center">
+            {text}
+          </AppText>
+        </FadeIn>
+      )}
+    </View>
   );
 }
 
@@ -40,6 +54,7 @@ export function CaptionsSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  area: { justifyContent: "flex-end" },
   caption: {
     alignSelf: "center",
     marginHorizontal: SCREEN_PADDING,

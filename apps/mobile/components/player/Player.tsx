@@ -30,7 +30,7 @@ export function Player({ meditation }: PlayerProps): ReactNode {
     <PlayerLayout
       meditationId={meditation.id}
       header={<PlayerHeader meditation={meditation} />}
-      overlay={isTrackLoaded(phase) && <Captions />}
+      overlay={isTrackLoaded(phase) && <Captions isPlaying={phase === "playing"} />}
     >
       <View style={styles.heading}>
         <AppText variant="overline" color="textMuted" align="center">

@@ -1,16 +1,18 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet } from "react-native";
 import { ARTWORK_COLORS } from "../../constants/palettes";
 import { RADIUS, SPACING } from "../../constants/tokens";
-import { AppText } from "../ui/AppText";
+import { useDependencies } from "../../context/RuntimeContext";
 import { FadeIn } from "../ui/FadeIn";
 import type { IconName } from "../ui/Icon";
-import { IconTile } from "../ui/IconTile";
+import { InfoRow } from "../ui/InfoRow";
 
 interface PlayerNoticeProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Whether a screen reader speaks the notice when it appears. */
+  isAnnounced?: boolean;
   /** The notice's buttons. */
   children: ReactNode;
 }
@@ -19,19 +21,23 @@ export function PlayerNotice({
   icon,
   title,
   message,
+  isAnnounced = false,
   children,
 }: PlayerNoticeProps): ReactNode {
+  const { accessibility } = useDependencies();
+  useEffect(() => {
+    if (isAnnounced) accessibility.announce(`${title}. ${message}`);
+  }, [accessibility, isAnnounced, title, message]);
+
   return (
     <FadeIn style={styles.notice}>
-      <View style={styles.summary}>
-        <IconTile icon={icon} tint={ARTWORK_COLORS.moonlight} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {message}
-          </AppText>
-        </View>
-      </View>
+      <InfoRow
+        icon={icon}
+        title={title}
+        message={message}
+        tint={ARTWORK_COLORS.moonlight}
+        style={styles.summary}
+      />
       {children}
     </FadeIn>
   );
@@ -40,13 +46,9 @@ export function PlayerNotice({
 const styles = StyleSheet.create({
   notice: { gap: SPACING.md, paddingVertical: SPACING.sm },
   summary: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
     padding: 14,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: ARTWORK_COLORS.translucentFill,
   },
-  text: { flex: 1 },
 });

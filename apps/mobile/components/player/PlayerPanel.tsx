@@ -41,17 +41,13 @@ export function PlayerPanel({ meditation }: PlayerPanelProps): ReactNode {
     return <PlayerControls meditation={meditation} playback={playback} />;
   }
   if (playback?.phase === "finished") {
-    const handleDone = (): void => {
-      goBack();
-      controls.stop();
-    };
     return (
       <PlayerNotice
         icon="checkmark"
         title="Session complete"
         message={describeListenedTime(playback.listenedSec)}
       >
-        <Button label="Done" variant="moonlight" onPress={handleDone} />
+        <Button label="Done" variant="moonlight" onPress={goBack} />
         {availability === "playable" && (
           <Button label="Play again" variant="translucent" onPress={handlePlay} />
         )}
@@ -94,6 +90,7 @@ export function PlayerPanel({ meditation }: PlayerPanelProps): ReactNode {
   }
   return (
     <PlayerNotice
+      isAnnounced
       icon="alert-circle"
       title="This didn't play"
       message={

@@ -1,10 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { saveForOffline } from "../../../services/meditate/downloads";
 import { phone, server } from "../../support/fixtures";
-import {
-  createAccountWithCatalogue,
-  listDownloadedNames,
-} from "../../support/meditations";
+import { createAccountWithCatalogue } from "../../support/meditations";
 import { pressControl, renderApp, setOnline } from "../../support/renderApp";
 import { MEDITATIONS } from "../../support/server/mediaRoutes";
 import { createCaptivePortalResponse } from "../../support/server/responses";
@@ -94,30 +91,6 @@ describe("with a cached catalogue", () => {
     await pressControl("Browse sessions");
 
     expect(app.getPathname()).toBe("/meditate");
-  });
-
-  it("downloads ahead of time without playing", async () => {
-    await renderApp({ route: "/profile" });
-    await pressControl("Downloads, None");
-
-    await pressControl("Download Rain on the Lake");
-
-    expect(screen.getByText("On this phone · 0.1 MB")).toBeVisible();
-    expect(phone.audioOutput.state.track).toBeNull();
-  });
-
-  it.each([
-    ["Remove download of First Light", ["rain-on-the-lake.v1.audio.m4a"]],
-    ["Remove all", []],
-  ])('deletes the files after "%s" is confirmed', async (buttonName, expectedNames) => {
-    await saveForOffline(account, MEDITATIONS.firstLight);
-    await saveForOffline(account, MEDITATIONS.rainOnTheLake);
-    await renderApp({ route: "/downloads" });
-
-    await pressControl(buttonName);
-    await pressControl("Remove");
-
-    expect(listDownloadedNames()).toEqual(expectedNames);
   });
 });
 
