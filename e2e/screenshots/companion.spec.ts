@@ -78,6 +78,18 @@ test("failures", async ({ page, context }) => {
   await captureScreen(page, "companion-flagged");
 });
 
+test("expired sign-in", async ({ page }) => {
+  await openHome(page);
+  await openNewConversation(page);
+  const json = { error: { code: "token_expired", message: "The token has expired." } };
+  await page.route("**/chat", (route) => route.fulfill({ status: 401, json }));
+  await sendMessage(page, "I said yes to another project.");
+  await captureScreen(page, "companion-expired");
+
+  await clickButton(page, "Back");
+  await captureScreen(page, "companion-list-unsent");
+});
+
 test("history", async ({ page }) => {
   await openSignedIn(page, JOURNAL_LOGIN);
   await page.getByRole("tab", { name: "Companion" }).click();

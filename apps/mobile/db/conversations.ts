@@ -15,11 +15,15 @@ export function findConversation(
   );
 }
 
-export function findLatestConversation(db: Database): Conversation | null {
+export function findLatestConversation(
+  db: Database,
+  filter?: { dreamId: string },
+): Conversation | null {
   return (
     db
       .select()
       .from(conversations)
+      .where(filter && eq(conversations.dreamId, filter.dreamId))
       .orderBy(...NEWEST_FIRST)
       .limit(1)
       .get() ?? null
@@ -31,18 +35,16 @@ export function listConversationPreviews(
   { after, limit }: { after: Conversation | null; limit: number },
 ): ConversationPreview[] {
   const { id, updatedAt } = conversations;
-  const lastMessage = db
-    .select({ text: messages.text })
+  const lastMessageId = db
+    .select({ id: messages.id })
     .from(messages)
     .where(and(eq(messages.conversationId, id), ne(messages.text, "")))
     .orderBy(desc(messages.createdAt))
     .limit(1);
   return db
-    .select({
-      ...getTableColumns(conversations),
-      lastMessageText: sql<string | null>`${lastMessage}`,
-    })
+    .select({ ...getTableColumns(conversations), lastMessage: messages })
     .from(conversations)
+    .leftJoin(messages, eq(messages.id, lastMessageId))
     .where(
       after ? sql`(${updatedAt}, ${id}) < (${after.updatedAt}, ${after.id})` : undefined,
     )
@@ -58,7 +60,7 @@ export function insertConversation(db: Database, conversation: Conversation): vo
 export function updateConversation(
   db: Database,
   conversationId: string,
-  changes: Partial<Conversation> & Pick<Conversation, "updatedAt">,
+  changes: Partial<Conversation>,
 ): void {
   db.update(conversations).set(changes).where(eq(conversations.id, conversationId)).run();
 }

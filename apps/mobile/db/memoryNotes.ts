@@ -1,6 +1,5 @@
-import { chatRequestMemoryNotesMax } from "@stillmere/shared/schemas";
 import { desc, eq } from "drizzle-orm";
-import type { MemoryNote } from "../domain/memory/memoryNote";
+import { MAX_NOTE_COUNT, type MemoryNote } from "../domain/memory/memoryNote";
 import type { Database } from "./database";
 import { memoryNotes } from "./schema/memoryNotes";
 
@@ -11,7 +10,7 @@ export function listMemoryNotes(db: Database): MemoryNote[] {
 /** The notes for a request. A restored export can leave more notes than the API accepts. */
 export function listMemoryNoteTexts(db: Database): string[] {
   return listMemoryNotes(db)
-    .slice(0, chatRequestMemoryNotesMax)
+    .slice(0, MAX_NOTE_COUNT)
     .map((note) => note.text);
 }
 

@@ -62,13 +62,12 @@ export function listRecentMessages(
   return listNewestFirst(db, conversationId, limit, condition).reverse();
 }
 
-/** Reads the page that ends at `anchorId` (default: the last message) and all later messages. */
+/** Reads the page that ends at the timestamp `until`, and all later messages. */
 export function readMessageWindow(
   db: Database,
   conversationId: string,
-  anchorId?: string,
+  until: string,
 ): MessageWindow {
-  const until = anchorId && findMessage(db, anchorId)?.createdAt;
   const page = listRecentMessages(db, conversationId, { limit: PAGE_SIZE + 1, until });
   const hasOlderMessages = page.length > PAGE_SIZE;
   const since = page[hasOlderMessages ? 1 : 0]?.createdAt ?? "";

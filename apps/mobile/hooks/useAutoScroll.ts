@@ -1,25 +1,17 @@
-import type { FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useRef, useState } from "react";
 import type {
   NativeScrollEvent,
   NativeSyntheticEvent,
   ScrollViewInstance,
-  ScrollViewProps,
 } from "react-native";
 
 const END_TOLERANCE = 24;
 
-interface AutoScroll {
-  isAwayFromEnd: boolean;
+interface AutoScroll<Item> {
+  isPaused: boolean;
   resume: () => void;
-  scrollProps: Pick<
-    ScrollViewProps,
-    | "onContentSizeChange"
-    | "onLayout"
-    | "onScroll"
-    | "onScrollBeginDrag"
-    | "onScrollEndDrag"
-  >;
+  listProps: Partial<FlashListProps<Item>>;
 }
 
 /**
@@ -30,10 +22,11 @@ interface AutoScroll {
 export function useAutoScroll<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   isInitiallyPaused: boolean,
-): AutoScroll {
-  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+): AutoScroll<Item> {
+  const [isPaused, setIsPaused] = useState(isInitiallyPaused);
+  // Several native events can arrive between two renders.
   const scrollState = useRef({
-    isPaused: isInitiallyPaused,
+    isPaused,
     isDragging: false,
     offset: 0,
     contentHeight: 0,
@@ -41,15 +34,32 @@ export function useAutoScroll<Item>(
 
   function setPaused(value: boolean): void {
     scrollState.current.isPaused = value;
-    setIsAwayFromEnd(value);
+    setIsPaused(value);
   }
 
-  function followEnd(): void {
+  function scrollToEnd(): void {
     if (scrollState.current.isPaused || scrollState.current.isDragging) return;
     // FlashList declares this instance with the type of the ScrollView component.
     const scrollView =
       listRef.current?.getNativeScrollRef() as unknown as ScrollViewInstance | null;
     scrollView?.scrollToEnd({ animated: false });
+  }
+
+  function handleResize(): void {
+    scrollToEnd();
+    // Android runs a frame's view commands before it mounts that frame's new sizes.
+    requestAnimationFrame(scrollToEnd);
+  }
+
+  /** A list that fits its viewport sends no scroll event, which would end an initial pause. */
+  function handleLoad(): void {
+    const list = listRef.current;
+    if (
+      list &&
+      list.getChildContainerDimensions().height <= list.getWindowSize().height
+    ) {
+      setPaused(false);
+    }
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -63,18 +73,19 @@ export function useAutoScroll<Item>(
     Object.assign(scrollState.current, { offset, contentHeight });
 
     if (distanceToEnd <= END_TOLERANCE) setPaused(false);
-    else if (hasScrolledUp || scrollState.current.isPaused) setPaused(true);
+    else if (hasScrolledUp) setPaused(true);
   }
 
   return {
-    isAwayFromEnd,
+    isPaused,
     resume() {
       setPaused(false);
-      followEnd();
+      scrollToEnd();
     },
-    scrollProps: {
-      onContentSizeChange: followEnd,
-      onLayout: followEnd,
+    listProps: {
+      onContentSizeChange: handleResize,
+      onLayout: handleResize,
+      onLoad: handleLoad,
       onScroll: handleScroll,
       onScrollBeginDrag: () => (scrollState.current.isDragging = true),
       onScrollEndDrag: () => (scrollState.current.isDragging = false),

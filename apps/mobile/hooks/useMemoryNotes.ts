@@ -1,8 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { listMemoryNotes } from "../db/memoryNotes";
 import { findMessage } from "../db/messages";
+import { getPlainText } from "../domain/companion/conversation";
 import type { MemoryNote, MemoryNoteInput } from "../domain/memory/memoryNote";
-import { removeMarkdownEmphasis } from "../domain/text";
 import { removeMemoryNote, saveMemoryNote } from "../services/memory/memoryNotes";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 import { useDatabaseQuery } from "./useDatabaseQuery";
@@ -10,8 +10,7 @@ import { useDatabaseQuery } from "./useDatabaseQuery";
 export function useMemoryNotes(): UseQueryResult<MemoryNote[]> {
   return useDatabaseQuery({
     queryKey: ["memoryNotes"],
-    // Deleting a conversation cascades to its notes.
-    tables: ["memoryNotes", "conversations"],
+    tables: ["memoryNotes"],
     read: listMemoryNotes,
   });
 }
@@ -26,9 +25,7 @@ export function useNewNoteInput(
     read(db) {
       const message = messageId ? findMessage(db, messageId) : null;
       if (!message) return { text: "", conversationId: null };
-      const text =
-        message.role === "user" ? message.text : removeMarkdownEmphasis(message.text);
-      return { text, conversationId: message.conversationId };
+      return { text: getPlainText(message), conversationId: message.conversationId };
     },
   });
 }

@@ -6,17 +6,13 @@ import { editDraft, getDraft, saveDraft } from "../services/companion/drafts";
 
 const SAVE_DELAY_MS = 400;
 
-function useDraftContent(conversationId: string): MessageContent {
+export function useMessageDraft(conversationId: string): MessageContent {
   const account = useAccount();
   const [initialDraft] = useState(() => getDraft(account, conversationId));
   return useStore(
     account.stores.replies,
     (state) => state.drafts[conversationId] ?? initialDraft,
   );
-}
-
-export function useIsMessageDraftBlank(conversationId: string): boolean {
-  return useDraftContent(conversationId).text.trim() === "";
 }
 
 export function useEditMessageDraft(
@@ -26,10 +22,10 @@ export function useEditMessageDraft(
   return (changes) => editDraft(account, conversationId, changes);
 }
 
-/** Returns the draft, and saves it after a pause in typing, on unmount and on leaving the app. */
-export function useMessageDraft(conversationId: string): MessageContent {
+/** Saves the draft after a pause in typing, on unmount and on leaving the app. */
+export function useMessageDraftAutosave(conversationId: string): void {
   const account = useAccount();
-  const draft = useDraftContent(conversationId);
+  const draft = useMessageDraft(conversationId);
 
   useEffect(() => {
     const timer = setTimeout(() => saveDraft(account, conversationId), SAVE_DELAY_MS);
@@ -45,6 +41,4 @@ export function useMessageDraft(conversationId: string): MessageContent {
       saveDraft(account, conversationId);
     };
   }, [account, conversationId]);
-
-  return draft;
 }

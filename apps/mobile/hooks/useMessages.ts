@@ -1,9 +1,16 @@
 import type { ReportReason } from "@stillmere/shared/api";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "../context/AccountContext";
-import { type MessageWindow, readMessageWindow } from "../db/messages";
+import {
+  findLastMessage,
+  findMessage,
+  type MessageWindow,
+  readMessageWindow,
+} from "../db/messages";
+import { getCurrentTimestamp } from "../domain/timestamp";
 import type { MessageTarget } from "../services/companion/messages";
 import { resumeMessage, sendDraft } from "../services/companion/sending";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
@@ -19,18 +26,24 @@ export function useMessageHistory(
   initialMessageId?: string,
 ): MessageHistory {
   const { db } = useAccount();
-  const [anchorId, setAnchorId] = useState(initialMessageId);
+  // The first page is fixed, so a new message never removes a row and shifts the list.
+  const [until, setUntil] = useState(() => {
+    const message =
+      findMessage(db, initialMessageId ?? "") ?? findLastMessage(db, conversationId);
+    return message?.createdAt ?? getCurrentTimestamp();
+  });
   const query = useQuery({
-    queryKey: ["messages", conversationId, anchorId],
+    queryKey: ["messages", conversationId, until],
     meta: { tables: ["messages"] },
-    queryFn: () => readMessageWindow(db, conversationId, anchorId),
+    queryFn: () => readMessageWindow(db, conversationId, until),
     placeholderData: keepPreviousData,
     // Each window contains the previous one, and a stale one would open at the wrong position.
     gcTime: 0,
   });
 
   function loadOlderMessages(): void {
-    if (query.data?.hasOlderMessages) setAnchorId(query.data.messages[0]?.id);
+    const oldestMessage = query.data?.messages[0];
+    if (oldestMessage && query.data?.hasOlderMessages) setUntil(oldestMessage.createdAt);
   }
 
   return { query, loadOlderMessages };
@@ -56,9 +69,11 @@ export function useMessageLimitSheet(conversationId: string): {
   onClose: () => void;
 } {
   const store = useAccount().stores.replies;
+  // The stack can hold a conversation twice, below and above its dream.
+  const isFocused = useIsFocused();
   const isOpen = useStore(
     store,
-    (state) => state.limitedConversationId === conversationId,
+    (state) => isFocused && state.limitedConversationId === conversationId,
   );
   return { isOpen, onClose: () => store.setState({ limitedConversationId: null }) };
 }

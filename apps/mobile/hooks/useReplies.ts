@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useAccount } from "../context/AccountContext";
 import type { ConversationMessage } from "../domain/companion/conversation";
 import { subscribeToReplyAnnouncements } from "../services/companion/announcements";
-import { isReplyStreaming } from "../store/replyStore";
+import { getLiveMessage, isReplyStreaming } from "../store/replyStore";
 
 export function useIsReplyStreaming(conversationId: string): boolean {
   return useStore(useAccount().stores.replies, (state) =>
@@ -12,12 +12,13 @@ export function useIsReplyStreaming(conversationId: string): boolean {
   );
 }
 
-/** Returns `storedMessage`, or its more recent state if it is the conversation's latest reply. */
 export function useLiveMessage(storedMessage: ConversationMessage): ConversationMessage {
-  return useStore(useAccount().stores.replies, ({ latestReplies }) => {
-    const reply = latestReplies[storedMessage.conversationId];
-    return reply?.id === storedMessage.id ? reply : storedMessage;
-  });
+  const message = useStore(useAccount().stores.replies, (state) =>
+    getLiveMessage(state, storedMessage),
+  );
+  // The row of an interrupted reply stays "streaming" when the disk is full at launch.
+  const isOrphaned = message === storedMessage && message.status === "streaming";
+  return isOrphaned ? { ...message, status: "failed" } : message;
 }
 
 export function useReplyAnnouncements(conversationId: string): void {

@@ -5,7 +5,7 @@ import { RequestError } from "../domain/requestError";
 import { parseErrorResponse, parseResponse } from "./apiResponse";
 import { readServerSentEvents } from "./serverSentEvents";
 
-/** The server gives up on the model after 30 s. The margin lets its error arrive first. */
+/** The server's model timeout is 30 s. The margin lets its error arrive first. */
 export const MODEL_TIMEOUT_MS = 32_000;
 
 interface ChatStreamOptions {

@@ -24,6 +24,15 @@ export function isReplyStreaming(state: ReplyState, conversationId: string): boo
   return state.latestReplies[conversationId]?.status === "streaming";
 }
 
+/** Returns `storedMessage`, or its more recent state if it is the conversation's latest reply. */
+export function getLiveMessage(
+  state: ReplyState,
+  storedMessage: ConversationMessage,
+): ConversationMessage {
+  const reply = state.latestReplies[storedMessage.conversationId];
+  return reply?.id === storedMessage.id ? reply : storedMessage;
+}
+
 export function setLatestReply(
   store: StoreApi<ReplyState>,
   conversationId: string,

@@ -1,5 +1,5 @@
 import { listConversationPreviews } from "../../db/conversations";
-import { readMessageWindow } from "../../db/messages";
+import { findMessage, readMessageWindow } from "../../db/messages";
 import { createNumberedTexts, storeConversation } from "../support/conversations";
 import { createTestAccount } from "../support/testAccount";
 
@@ -17,7 +17,7 @@ it("pages through conversations with equal timestamps without a gap or a repeat"
 });
 
 it.each([
-  { anchorIndex: undefined, firstIndex: 70, hasOlderMessages: true },
+  { anchorIndex: 99, firstIndex: 70, hasOlderMessages: true },
   { anchorIndex: 70, firstIndex: 41, hasOlderMessages: true },
   { anchorIndex: 29, firstIndex: 0, hasOlderMessages: false },
 ])(
@@ -25,8 +25,9 @@ it.each([
   async ({ anchorIndex, firstIndex, hasOlderMessages }) => {
     const account = await createTestAccount();
     const { id, messageIds } = storeConversation(account, createNumberedTexts(100));
+    const until = findMessage(account.db, messageIds[anchorIndex]).createdAt;
 
-    const result = readMessageWindow(account.db, id, messageIds[anchorIndex]);
+    const result = readMessageWindow(account.db, id, until);
 
     expect(result.messages.map((message) => message.id)).toEqual(
       messageIds.slice(firstIndex),

@@ -85,7 +85,8 @@ describe("request history", () => {
 describe("convertToPlainText", () => {
   it.each([
     ["with the *yes*, **twice**", "with the yes, twice"],
-    ["## Title\n> quoted\n- item", "Title\nquoted\nitem"],
+    ["## Title\n> quoted\n- item", "Title\nquoted\n• item"],
+    ["5 * 3 is ***not*** 16", "5 * 3 is not 16"],
     ["_gently_ keeps snake_case", "gently keeps snake_case"],
   ])("converts %j", (markdown, expected) => {
     expect(convertToPlainText(markdown)).toBe(expected);

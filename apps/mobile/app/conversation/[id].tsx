@@ -1,8 +1,9 @@
 import { useIsFocused, useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { ConversationView } from "../../components/companion/ConversationView";
-import { EmptyState, LoadErrorState } from "../../components/ui/EmptyState";
+import { EmptyState } from "../../components/ui/EmptyState";
 import { NavigationBar } from "../../components/ui/NavigationBar";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { ScrollScreen } from "../../components/ui/ScrollScreen";
 import { useDependencies } from "../../context/RuntimeContext";
 import { NEW_CONVERSATION_ID } from "../../domain/companion/conversation";
@@ -15,20 +16,15 @@ export default function ConversationScreen(): ReactNode {
   const [generatedId] = useState(useDependencies().cryptography.createUuid);
   const isNew = id === NEW_CONVERSATION_ID;
   const conversationId = isNew ? generatedId : id;
-  const { data: conversation, isError, refetch } = useConversation(conversationId);
+  const query = useConversation(conversationId);
+  const conversation = query.data;
 
   // Unlike a navigation, a new parameter keeps the screen mounted and the keyboard open.
   useEffect(() => {
     if (isNew && isFocused && conversation) router.setParams({ id: conversation.id });
   }, [conversation, isFocused, isNew, router]);
 
-  if (isError) {
-    return (
-      <ScrollScreen header={<NavigationBar />}>
-        <LoadErrorState onRetry={() => void refetch()} />
-      </ScrollScreen>
-    );
-  }
+  if (query.isError) return <QueryFallbackScreen query={query} />;
   if (conversation === null && !isNew) {
     return (
       <ScrollScreen header={<NavigationBar />}>

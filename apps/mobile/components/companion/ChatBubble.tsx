@@ -10,6 +10,9 @@ import { PressableScale } from "../ui/PressableScale";
 import { ReplyMarkdown } from "./ReplyMarkdown";
 import { StreamingIndicator } from "./StreamingIndicator";
 
+/** Without a delay, a bubble shows its pressed state at the start of every scroll. */
+const PRESS_DELAY_MS = 130;
+
 interface ChatBubbleProps {
   message: ConversationMessage;
   isHighlighted: boolean;
@@ -32,6 +35,7 @@ export function ChatBubble({
       aria-label={getAccessibleLabel(message)}
       aria-selected={isHighlighted}
       accessibilityHint={isStreaming ? undefined : "Opens message options"}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPress={handlePress}
       onLongPress={handlePress}
       style={[

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { SPACING } from "../../constants/tokens";
+import { View } from "react-native";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
 import { useGoBack } from "../../hooks/useBackNavigation";
 import { useOpenSupportSheet } from "../../hooks/useOverlays";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { CompanionAvatar } from "./CompanionAvatar";
@@ -17,19 +18,30 @@ interface ConversationHeaderProps {
 
 export function ConversationHeader({ onOpenMenu }: ConversationHeaderProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindow();
   const goBack = useGoBack();
   const openSupportSheet = useOpenSupportSheet();
 
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
-      {width / fontScale >= AVATAR_MIN_WINDOW_WIDTH && <CompanionAvatar size={36} />}
+      <View style={width < AVATAR_MIN_WINDOW_WIDTH && styles.hidden}>
+        <CompanionAvatar size={36} />
+      </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           Companion
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           AI · not medical care
         </AppText>
       </View>
@@ -53,5 +65,6 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  hidden: { display: "none" },
   text: { flex: 1, paddingLeft: SPACING.xs },
 }));

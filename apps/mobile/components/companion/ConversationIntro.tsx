@@ -1,15 +1,17 @@
 import type { Perspective } from "@stillmere/shared/api";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { PERSPECTIVE_TEXTS } from "../../domain/companion/perspective";
 import { getStarterPrompts } from "../../domain/companion/starterPrompts";
 import { getTimeOfDay } from "../../domain/profile/dailyRhythm";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { useEditMessageDraft, useIsMessageDraftBlank } from "../../hooks/useMessageDraft";
+import { useEditMessageDraft, useMessageDraft } from "../../hooks/useMessageDraft";
 import { useProfile } from "../../hooks/useProfile";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
+import { CenteredHeading } from "../ui/CenteredHeading";
 import { Chip } from "../ui/Chip";
 import { FadeIn } from "../ui/FadeIn";
 import { CompanionAvatar } from "./CompanionAvatar";
@@ -27,12 +29,13 @@ export function ConversationIntro({
   perspective,
   onChoosePerspective,
 }: ConversationIntroProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height } = useScaledWindow();
   const editDraft = useEditMessageDraft(conversationId);
-  // A prompt replaces the draft, so it cannot be chosen once something is typed.
-  const isDraftBlank = useIsMessageDraftBlank(conversationId);
+  const draftText = useMessageDraft(conversationId).text.trim();
   const timeOfDay = getTimeOfDay(useCurrentTime().getHours());
   const prompts = getStarterPrompts(useProfile().intentions, timeOfDay);
+  // A prompt replaces the draft, so it cannot be chosen once something is typed.
+  const hasTypedText = draftText !== "" && !prompts.includes(draftText);
 
   return (
     <ScrollView
@@ -46,12 +49,11 @@ export function ConversationIntro({
             <CompanionAvatar size={96} />
           </View>
         )}
-        <AppText role="heading" variant="sheetTitle" align="center">
-          Begin anywhere
-        </AppText>
-        <AppText color="textMuted" align="center" style={styles.message}>
-          {"I'm an AI, here to listen. There's no right way to say it."}
-        </AppText>
+        <CenteredHeading
+          title="Begin anywhere"
+          titleVariant="sheetTitle"
+          message={"I'm an AI, here to listen.\nThere's no right way to say it."}
+        />
         <Chip
           icon="compass-outline"
           label={`Perspective: ${PERSPECTIVE_TEXTS[perspective].title}`}
@@ -63,7 +65,7 @@ export function ConversationIntro({
           <PressableCard
             key={text}
             aria-label={text}
-            disabled={!isDraftBlank}
+            disabled={hasTypedText}
             onPress={() => editDraft({ text })}
             style={styles.prompt}
           >
@@ -88,10 +90,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.sm,
+    gap: SPACING.md,
   },
-  avatar: { marginVertical: SPACING.lg },
-  message: { maxWidth: 240, marginBottom: SPACING.xs },
+  avatar: { marginVertical: SPACING.md },
   prompts: { alignItems: "flex-end", gap: SPACING.sm },
   prompt: { paddingVertical: SPACING.md, borderBottomRightRadius: RADIUS.bubbleTail },
 });

@@ -11,6 +11,7 @@ import {
 } from "../../domain/companion/conversation";
 import { formatLastMessageTime } from "../../domain/companion/timeline";
 import { useLocale } from "../../hooks/useDevice";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
@@ -30,6 +31,7 @@ export function ConversationRow({
   onDelete,
 }: ConversationRowProps): ReactNode {
   const router = useRouter();
+  const isWide = useHasWidthForDecoration();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { id, title, origin, updatedAt } = conversation;
   const previewText = getPreviewText(conversation);
@@ -58,11 +60,13 @@ export function ConversationRow({
         onAccessibilityAction={handleDelete}
         onPress={() => router.push(`/conversation/${id}`)}
         onLongPress={handleDelete}
-        style={styles.card}
+        style={isWide && styles.wideCard}
       >
-        <IconTile icon={origin === "dream" ? "moon" : "chatbubble-ellipses"} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+        {isWide && (
+          <IconTile icon={origin === "dream" ? "moon" : "chatbubble-ellipses"} />
+        )}
+        <View style={isWide && styles.wideText}>
+          <AppText variant="bodyStrong" numberOfLines={isWide ? 1 : 2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -79,6 +83,6 @@ export function ConversationRow({
 
 const styles = StyleSheet.create({
   swipeable: { overflow: "visible" },
-  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  text: { flex: 1 },
+  wideCard: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  wideText: { flex: 1 },
 });

@@ -67,7 +67,7 @@ export function ConversationSheets({
           )}
           <ListRow
             icon="bookmark"
-            label="Memory notes"
+            label="Companion memory"
             onPress={() => handleNavigate("/memory")}
           />
           {conversation && (

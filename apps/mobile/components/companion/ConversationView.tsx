@@ -120,6 +120,7 @@ export function ConversationView({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  // Where the keyboard leaves too little height, the top is clipped and the input stays visible.
+  body: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
   errorContent: { flexGrow: 1 },
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
-import type { ConversationMessage } from "../../domain/companion/conversation";
+import {
+  type ConversationMessage,
+  describeFailure,
+  isContinuable,
+} from "../../domain/companion/conversation";
 import { useResumeMessage } from "../../hooks/useMessages";
 import { useIsReplyStreaming } from "../../hooks/useReplies";
 import { AppText } from "../ui/AppText";
 import { Chip } from "../ui/Chip";
-import { InlineError } from "../ui/InlineError";
 
 interface FailureNoticeProps {
   message: ConversationMessage;
@@ -17,12 +20,13 @@ export function FailureNotice({ message, isLastMessage }: FailureNoticeProps): R
   const resumeMessage = useResumeMessage();
   const isStreaming = useIsReplyStreaming(message.conversationId);
   const handleResume = (): void => resumeMessage.mutate(message.id);
+  const description = describeFailure(message);
 
-  if (message.role === "assistant" && message.text !== "") {
+  if (isContinuable(message)) {
     return (
       <View style={styles.row}>
         <AppText variant="caption" color="textMuted">
-          The reply was cut short
+          {description}
         </AppText>
         {!isStreaming && (
           <Chip label="Continue" icon="play-forward" isSelected onPress={handleResume} />
@@ -33,7 +37,9 @@ export function FailureNotice({ message, isLastMessage }: FailureNoticeProps): R
   // One Retry delivers the earlier unsent messages too, because they are part of the history.
   return (
     <View style={[styles.row, styles.trailing]}>
-      <InlineError message="Not sent" />
+      <AppText variant="caption" color="danger">
+        {description}
+      </AppText>
       {isLastMessage && !isStreaming && (
         <Chip label="Retry" icon="refresh" isSelected onPress={handleResume} />
       )}
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
   trailing: { justifyContent: "flex-end" },
 });

@@ -5,7 +5,12 @@ import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
 import { isMessageTooLong } from "../../domain/companion/history";
 import { describeMood, type Mood } from "../../domain/companion/mood";
-import { useEditMessageDraft, useMessageDraft } from "../../hooks/useMessageDraft";
+import {
+  useEditMessageDraft,
+  useMessageDraft,
+  useMessageDraftAutosave,
+} from "../../hooks/useMessageDraft";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
 import { AppTextInput } from "../ui/TextField";
@@ -13,7 +18,10 @@ import { ComposerStatus } from "./ComposerStatus";
 import { MOOD_ICONS, MoodPicker } from "./MoodPicker";
 
 const INPUT_MIN_HEIGHT = 46;
-const INPUT_MAX_HEIGHT_FRACTION = 0.16;
+const INPUT_LINE_HEIGHT = 22;
+const INPUT_MAX_HEIGHT_FRACTION = 0.2;
+/** Below this width at the default text size, the full placeholder needs a second line. */
+const PLACEHOLDER_MIN_WINDOW_WIDTH = 300;
 
 interface MessageComposerProps {
   conversationId: string;
@@ -26,12 +34,24 @@ export function MessageComposer({
 }: MessageComposerProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * INPUT_MAX_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
   const { text, mood } = useMessageDraft(conversationId);
   const editDraft = useEditMessageDraft(conversationId);
   const [isMoodPickerOpen, setIsMoodPickerOpen] = useState(false);
   const isBlank = text.trim() === "";
   const isTooLong = isMessageTooLong(text);
+  const isNarrow = useScaledWindow().width < PLACEHOLDER_MIN_WINDOW_WIDTH;
+  // iOS measures the previous text after `value` is cleared, so the input would stay tall.
+  const maxHeight =
+    text === ""
+      ? INPUT_MIN_HEIGHT + INPUT_LINE_HEIGHT * Math.max(fontScale - 1, 0)
+      : height * INPUT_MAX_HEIGHT_FRACTION;
+  useMessageDraftAutosave(conversationId);
+
+  function handleSend(): void {
+    setIsMoodPickerOpen(false);
+    onSend();
+  }
 
   function handleSelectMood(selectedMood: Mood | null): void {
     editDraft({ mood: selectedMood });
@@ -56,7 +76,7 @@ export function MessageComposer({
       <View style={styles.inputRow}>
         <AppTextInput
           aria-label="Message"
-          placeholder="What's on your mind?"
+          placeholder={isNarrow ? "Message" : "What's on your mind?"}
           multiline
           value={text}
           onChangeText={(newText) => editDraft({ text: newText })}
@@ -69,7 +89,7 @@ export function MessageComposer({
           variant={isBlank || isTooLong ? "soft" : "primary"}
           size={INPUT_MIN_HEIGHT}
           isDisabled={isBlank}
-          onPress={onSend}
+          onPress={handleSend}
         />
       </View>
     </View>

@@ -50,7 +50,7 @@ export function MessageList({
   return (
     <View style={styles.container}>
       <FlashList
-        {...autoScroll.scrollProps}
+        {...autoScroll.listProps}
         ref={listRef}
         testID="message-list"
         data={messages}
@@ -81,7 +81,7 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {autoScroll.isAwayFromEnd && (
+      {autoScroll.isPaused && (
         <FadeIn style={styles.endButton}>
           <IconButton
             icon="arrow-down"

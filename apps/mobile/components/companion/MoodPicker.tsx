@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RADIUS, SIZES, SPACING } from "../../constants/tokens";
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SIZES, SPACING } from "../../constants/tokens";
 import { createStylesHook, useColors } from "../../context/PaletteContext";
 import { useDependencies } from "../../context/RuntimeContext";
 import { type Mood, MOOD_LABELS, MOODS } from "../../domain/companion/mood";
@@ -39,7 +39,12 @@ export function MoodPicker({ selectedMood, onSelect }: MoodPickerProps): ReactNo
     <FadeIn>
       <Card style={styles.card}>
         <View style={styles.header}>
-          <SectionTitle style={styles.title}>How are you feeling?</SectionTitle>
+          <SectionTitle
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            How are you feeling?
+          </SectionTitle>
           <TextLink
             label={selectedMood ? "Clear" : "Skip"}
             onPress={() => onSelect(null)}
@@ -64,7 +69,11 @@ export function MoodPicker({ selectedMood, onSelect }: MoodPickerProps): ReactNo
                   color={colors[colorRole]}
                   size={24}
                 />
-                <AppText variant="badge" color={colorRole}>
+                <AppText
+                  variant="badge"
+                  color={colorRole}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
                   {MOOD_LABELS[mood]}
                 </AppText>
               </PressableScale>

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import Markdown, { MarkdownIt } from "react-native-markdown-display";
+import Markdown, { MarkdownIt, type RenderRules } from "react-native-markdown-display";
 import { FONTS, SPACING, TYPOGRAPHY } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
+import { AppText } from "../ui/AppText";
 
 // Images and links are not enabled: an image request would reveal the reader's address.
 const PARSER = new MarkdownIt("zero").enable([
@@ -14,6 +15,11 @@ const PARSER = new MarkdownIt("zero").enable([
   "newline",
 ]);
 
+// `AppText` applies the same limit on large text sizes as in the user's messages.
+const RENDER_RULES: RenderRules = {
+  textgroup: (node, children) => <AppText key={node.key}>{children}</AppText>,
+};
+
 const HEADING_STYLE = { fontFamily: FONTS.bold };
 
 interface ReplyMarkdownProps {
@@ -22,7 +28,12 @@ interface ReplyMarkdownProps {
 
 export function ReplyMarkdown({ text }: ReplyMarkdownProps): ReactNode {
   return (
-    <Markdown markdownit={PARSER} mergeStyle={false} style={useStyles()}>
+    <Markdown
+      markdownit={PARSER}
+      rules={RENDER_RULES}
+      mergeStyle={false}
+      style={useStyles()}
+    >
       {text}
     </Markdown>
   );

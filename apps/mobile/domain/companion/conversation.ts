@@ -48,7 +48,7 @@ export type MessageDraft = z.infer<typeof messageDraftSchema>;
 export type MessageContent = Pick<MessageDraft, "text" | "mood">;
 
 export interface ConversationPreview extends Conversation {
-  lastMessageText: string | null;
+  lastMessage: ConversationMessage | null;
 }
 
 export function createConversationTitle(firstMessageText: string): string {
@@ -65,9 +65,20 @@ export function getPlainText({ role, text }: ConversationMessage): string {
   return role === "assistant" ? convertToPlainText(text) : text;
 }
 
-/** Returns the last paragraph of the last message, which is where a reply asks its question. */
-export function getPreviewText({ origin, lastMessageText }: ConversationPreview): string {
+/** True for a reply with text, which Continue extends. Any other failed message has Retry. */
+export function isContinuable({ role, text }: ConversationMessage): boolean {
+  return role === "assistant" && text.trim() !== "";
+}
+
+/** Returns the last line of the last message, which is where a reply asks its question. */
+export function getPreviewText({ origin, lastMessage }: ConversationPreview): string {
+  if (!lastMessage) return "";
+  if (lastMessage.status === "failed") return describeFailure(lastMessage);
   if (origin === "dream") return "From a dream";
-  const lastParagraph = lastMessageText?.trim().split("\n").at(-1) ?? "";
-  return truncateText(convertToPlainText(lastParagraph), PREVIEW_MAX_LENGTH);
+  const lastLine = getPlainText(lastMessage).trim().split("\n").at(-1) ?? "";
+  return truncateText(lastLine, PREVIEW_MAX_LENGTH);
+}
+
+export function describeFailure(message: ConversationMessage): string {
+  return isContinuable(message) ? "The reply was cut short" : "Not sent";
 }

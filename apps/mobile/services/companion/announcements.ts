@@ -1,4 +1,4 @@
-import { convertToPlainText } from "../../domain/companion/markdown";
+import { describeFailure, getPlainText } from "../../domain/companion/conversation";
 import { isReplyStreaming } from "../../store/replyStore";
 import type { Account } from "../runtime";
 
@@ -10,10 +10,11 @@ export function subscribeToReplyAnnouncements(
   const { announce } = account.runtime.dependencies.accessibility;
   return account.stores.replies.subscribe((state, previousState) => {
     const reply = state.latestReplies[conversationId];
-    if (!reply?.text || !isReplyStreaming(previousState, conversationId)) return;
-    if (account.stores.passcode.getState().isLocked) return;
+    if (!reply || !isReplyStreaming(previousState, conversationId)) return;
+    // A flagged reply opens the Support sheet, which an announcement would interrupt.
+    if (reply.flagged || account.stores.passcode.getState().isLocked) return;
 
-    if (reply.status === "done") announce(convertToPlainText(reply.text));
-    if (reply.status === "failed") announce("The reply was cut short");
+    if (reply.status === "done") announce(getPlainText(reply));
+    if (reply.status === "failed") announce(describeFailure(reply));
   });
 }

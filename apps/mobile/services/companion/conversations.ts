@@ -1,13 +1,14 @@
 import {
   deleteAllConversations,
   deleteConversation,
+  findLatestConversation,
   updateConversation,
 } from "../../db/conversations";
 import { deleteAllMessageDrafts, deleteMessageDraft } from "../../db/messageDrafts";
+import { findLastMessage } from "../../db/messages";
 import type { TableName } from "../../db/tables";
 import { createDreamOpening, type DreamTopic } from "../../domain/companion/dreamOpening";
 import { DEFAULT_PERSPECTIVE } from "../../domain/companion/perspective";
-import { getCurrentTimestamp } from "../../domain/timestamp";
 import { setDraftContent, setLatestReply } from "../../store/replyStore";
 import { invalidateTables } from "../queryClient";
 import type { Account } from "../runtime";
@@ -25,8 +26,14 @@ const CASCADED_TABLES: TableName[] = [
   "memoryNotes",
 ];
 
-/** Creates a conversation about a dream without a request, and returns its id. */
+/** Creates a conversation about a dream, or reuses an unanswered one, and returns its id. */
 export function startDreamConversation(account: Account, topic: DreamTopic): string {
+  const text = createDreamOpening(topic);
+  const previous = findLatestConversation(account.db, { dreamId: topic.dreamId });
+  if (previous && findLastMessage(account.db, previous.id)?.text === text) {
+    return previous.id;
+  }
+
   const id = account.runtime.dependencies.cryptography.createUuid();
   writeMessages(account, () => {
     addConversation(account, {
@@ -36,22 +43,17 @@ export function startDreamConversation(account: Account, topic: DreamTopic): str
       dreamId: topic.dreamId,
       perspective: DEFAULT_PERSPECTIVE,
     });
-    appendAssistantMessage(account, id, {
-      text: createDreamOpening(topic),
-      status: "done",
-    });
+    appendAssistantMessage(account, id, { text, status: "done" });
   });
   return id;
 }
 
+/** Keeps `updatedAt`, which the list shows as the time of the last message. */
 export function changePerspective(
   account: Account,
   { conversationId, perspective }: MessageTarget,
 ): void {
-  updateConversation(account.db, conversationId, {
-    perspective,
-    updatedAt: getCurrentTimestamp(),
-  });
+  updateConversation(account.db, conversationId, { perspective });
   invalidateTables(account, ["conversations"]);
 }
 

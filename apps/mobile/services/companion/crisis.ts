@@ -8,7 +8,7 @@ import {
   createRequestHistory,
   type HistoryMessage,
 } from "../../domain/companion/history";
-import { type CrisisCategory, getReplyTemplate } from "../../domain/crisisRules";
+import { type CrisisCategory, getReplyTemplate } from "../../domain/crisis/rules";
 import { openSupportSheet } from "../overlays";
 import type { Account } from "../runtime";
 import { consumeDraft, getDraft } from "./drafts";
@@ -21,7 +21,7 @@ import {
 
 const FLAGGED_FIELDS = { status: "done", flagged: true } as const;
 
-/** Stores `content` with the template reply. The draft goes too, unless it was edited since. */
+/** Stores `content` with the template reply. Clears the draft if it still equals `content`. */
 export function storeFlaggedDraft(
   account: Account,
   target: MessageTarget,
@@ -53,7 +53,7 @@ export async function moderateBlockedDraft(
   );
 }
 
-/** Does the same for `message`, the conversation's last, when the limit blocked its Retry. */
+/** Moderates `message`, the conversation's last, when the daily limit blocked its Retry. */
 export async function moderateBlockedMessage(
   account: Account,
   message: ConversationMessage,

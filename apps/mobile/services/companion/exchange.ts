@@ -11,6 +11,7 @@ import { summarizeIntentions } from "../../domain/profile/profile";
 import { getProfile } from "../profile/profile";
 import type { Account } from "../runtime";
 import { appendAssistantMessage } from "./messages";
+import { recoverUnsavedReply } from "./recovery";
 
 /** One chat request, and the rows that its outcome changes. */
 export interface Exchange {
@@ -28,6 +29,7 @@ export function openExchange(
   conversationId: string,
   partialReply?: ConversationMessage,
 ): Exchange {
+  recoverUnsavedReply(account, conversationId);
   const history = listRecentMessages(account.db, conversationId, {
     limit: chatRequestMessagesMax,
     until: partialReply?.createdAt,

@@ -1,4 +1,4 @@
-import { failMessagesInFlight } from "../../db/messages";
+import { failMessagesInFlight, findMessage, updateMessages } from "../../db/messages";
 import { reportError } from "../errorReporting";
 import type { Account } from "../runtime";
 
@@ -10,4 +10,16 @@ export function recoverInterruptedMessages(account: Account): void {
     // A full disk must not stop the account from opening. The next launch tries again.
     reportError(account.runtime, error);
   }
+}
+
+/** Completes the rows of an exchange whose last write failed, from the reply in the store. */
+export function recoverUnsavedReply(
+  { db, stores }: Account,
+  conversationId: string,
+): void {
+  const reply = stores.replies.getState().latestReplies[conversationId];
+  if (reply?.text.trim() && findMessage(db, reply.id)?.status === "streaming") {
+    updateMessages(db, [reply.id], reply);
+  }
+  failMessagesInFlight(db, conversationId);
 }

@@ -33,7 +33,7 @@ export async function streamReply(
 
   if (outcome.status === "failed") {
     failExchange(account, exchange, outcome.text);
-    if (!isExplainedOnScreen(outcome.error)) throw outcome.error;
+    if (!isExplainedOnScreen(account, outcome)) throw outcome.error;
     return;
   }
   if (outcome.flagged) openSupportSheet(account.runtime);
@@ -48,12 +48,13 @@ function isCancelled({ signal, stores }: Account, { reply }: Exchange): boolean 
   );
 }
 
-/** The connection banner or the note under the reply already names these causes. */
-function isExplainedOnScreen(error: unknown): boolean {
-  return (
-    isTokenRejection(error) ||
-    hasErrorCode(error, "offline", "stream_interrupted", "model_interrupted")
-  );
+/** True when the connection banner or the note under the reply already names the cause. */
+function isExplainedOnScreen(
+  { runtime }: Account,
+  { error, text }: StreamOutcome & { status: "failed" },
+): boolean {
+  if (isTokenRejection(error) || !runtime.stores.device.getState().isOnline) return true;
+  return text !== "" && hasErrorCode(error, "stream_interrupted", "model_interrupted");
 }
 
 async function receiveReply(

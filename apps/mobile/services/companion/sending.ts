@@ -1,7 +1,8 @@
 import { findMessage } from "../../db/messages";
+import { isContinuable } from "../../domain/companion/conversation";
 import { isMessageTooLong } from "../../domain/companion/history";
-import { detectCrisis } from "../../domain/crisisRules";
-import { isReplyStreaming, setLatestReply } from "../../store/replyStore";
+import { detectCrisis } from "../../domain/crisis/rules";
+import { getLiveMessage, isReplyStreaming, setLatestReply } from "../../store/replyStore";
 import { reserveQuota } from "../billing/quota";
 import { runInBackground } from "../errorReporting";
 import { openSupportSheet, showToast } from "../overlays";
@@ -49,12 +50,14 @@ export async function sendDraft(account: Account, target: MessageTarget): Promis
 
 /** Retries a failed user message, or continues a partial reply. */
 export async function resumeMessage(account: Account, messageId: string): Promise<void> {
-  const message = findMessage(account.db, messageId);
-  if (!message || message.status === "done") return;
-  const { conversationId, role } = message;
-  if (isReplyStreaming(account.stores.replies.getState(), conversationId)) return;
+  const storedMessage = findMessage(account.db, messageId);
+  if (!storedMessage) return;
+  const replyState = account.stores.replies.getState();
+  const message = getLiveMessage(replyState, storedMessage);
+  const { conversationId, role, status } = message;
+  if (status === "done" || isReplyStreaming(replyState, conversationId)) return;
 
-  const partialReply = role === "assistant" ? message : undefined;
+  const partialReply = isContinuable(message) ? message : undefined;
   await runExchange(account, {
     open: () =>
       writeMessages(account, () => openExchange(account, conversationId, partialReply)),

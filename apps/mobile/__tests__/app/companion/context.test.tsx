@@ -1,11 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
+import { addDays } from "date-fns/addDays";
 import { findConversation } from "../../../db/conversations";
-import { deleteDream, upsertDream } from "../../../db/dreams";
-import { startDreamConversation } from "../../../services/companion/conversations";
-import { appendAssistantMessage } from "../../../services/companion/messages";
+import { changePerspective } from "../../../services/companion/conversations";
 import {
-  createNumberedTexts,
   CRISIS_TEXT,
   getLastChatRequest,
   storeConversation,
@@ -32,6 +29,15 @@ beforeEach(async () => {
 describe("starter prompts", () => {
   it("fill the input with a prompt for the intention and the hour", async () => {
     await renderNewConversation();
+
+    await pressControl(CALM_MORNING_PROMPT);
+
+    expect(getMessageInput()).toHaveDisplayValue(CALM_MORNING_PROMPT);
+  });
+
+  it("replace another prompt", async () => {
+    await renderNewConversation();
+    await pressControl("I woke with a lot on my mind");
 
     await pressControl(CALM_MORNING_PROMPT);
 
@@ -71,11 +77,20 @@ describe("perspective", () => {
 
     expect(getLastChatRequest().perspective).toBe("person_centred");
   });
+
+  it("does not change the date in the list", async () => {
+    const { id } = storeConversation(account);
+    jest.setSystemTime(addDays(START_TIME, 1));
+
+    changePerspective(account, { conversationId: id, perspective: "jungian" });
+
+    expect(findConversation(account.db, id).updatedAt).toBe(START_TIME.toISOString());
+  });
 });
 
 describe("message menu", () => {
   beforeEach(async () => {
-    await renderApp(storeConversation(account, ["Hello", "You matter *too*"]));
+    await renderApp(storeConversation(account, ["Hello", "You _matter_ *too*"]));
     await pressControl("Companion: You matter too");
   });
 
@@ -85,10 +100,10 @@ describe("message menu", () => {
     expect(phone.clipboard.copyText).toHaveBeenCalledWith("You matter too");
   });
 
-  it("opens a memory note with the message's text", async () => {
+  it("opens a memory note with the text without markdown", async () => {
     await pressControl("Remember this");
 
-    expect(await screen.findByDisplayValue(/^You matter/)).toBeVisible();
+    expect(await screen.findByDisplayValue("You matter too")).toBeVisible();
   });
 });
 
@@ -128,77 +143,5 @@ describe("meditation offer", () => {
     await sendWithMood("Heavy");
 
     expect(screen.queryByText("First Light")).toBeNull();
-  });
-});
-
-describe("conversation about a dream", () => {
-  const DREAM = {
-    title: "The *other* room",
-    description: "I found one more room in my old house.",
-    wakeEmotion: "confusion",
-  };
-  const dreamId = randomUUID();
-  let conversationId;
-
-  const renderConversation = () =>
-    renderApp({ route: `/conversation/${conversationId}` });
-
-  beforeEach(() => {
-    const now = START_TIME.toISOString();
-    upsertDream(account.db, {
-      ...DREAM,
-      id: dreamId,
-      dreamDate: "2027-01-08",
-      recurring: false,
-      tags: [],
-      lifeContext: "",
-      createdAt: now,
-      updatedAt: now,
-    });
-    conversationId = startDreamConversation(account, {
-      dreamId,
-      dreamTitle: DREAM.title,
-      question: "What was in the room?",
-    });
-  });
-
-  it("opens offline with the literal title and the question", async () => {
-    phone.networkMonitor.set(false);
-
-    await renderConversation();
-
-    expect(screen.getByText(/“The \*other\* room”/)).toBeVisible();
-    expect(screen.getByText("What was in the room?")).toBeVisible();
-  });
-
-  it("has the dream's title until the first user message", async () => {
-    await renderConversation();
-    expect(findConversation(account.db, conversationId).title).toBe(DREAM.title);
-
-    await sendMessage("It was empty");
-    await sendMessage("And bright");
-
-    expect(findConversation(account.db, conversationId).title).toBe("It was empty");
-  });
-
-  it("sends the dream with the last 20 messages of a longer conversation", async () => {
-    for (const text of createNumberedTexts(25)) {
-      appendAssistantMessage(account, conversationId, { text, status: "done" });
-    }
-    await renderConversation();
-
-    await sendMessage("It was empty");
-
-    expect(getLastChatRequest().messages).toHaveLength(20);
-    expect(getLastChatRequest().dream).toEqual(DREAM);
-  });
-
-  it("stops sending the dream after it is deleted", async () => {
-    deleteDream(account.db, dreamId);
-    await renderConversation();
-
-    await sendMessage("It was empty");
-
-    expect(getLastChatRequest().dream).toBeNull();
   });
 });

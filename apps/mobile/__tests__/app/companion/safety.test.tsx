@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { getReplyTemplate } from "../../../domain/crisisRules";
+import { getReplyTemplate } from "../../../domain/crisis/rules";
 import {
   consumeMessageQuota,
   CRISIS_TEXT,
@@ -15,7 +15,7 @@ import {
 } from "../../support/conversationScreen";
 import { server } from "../../support/fixtures";
 import { pressControl, renderApp, setOnline } from "../../support/renderApp";
-import { DEFAULT_REPLY } from "../../support/server/chatRoutes";
+import { DEFAULT_REPLY } from "../../support/server/companionRoutes";
 import { createTestAccount } from "../../support/testAccount";
 
 const INDIRECT_TEXT = "Everything is arranged now";

@@ -116,6 +116,16 @@ it("asks before it discards typed text", async () => {
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+it("returns to the list after the twentieth note is saved", async () => {
+  addNotes(19);
+  const app = await renderApp({ route: "/memory" });
+  await pressControl("Add a note");
+
+  await saveNote("I work nights");
+
+  expect(app.getPathname()).toBe("/memory");
+});
+
 describe("with 20 notes", () => {
   beforeEach(() => addNotes(20));
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { getReplyTemplate } from "../../../domain/crisisRules";
+import { getReplyTemplate } from "../../../domain/crisis/rules";
 import { removeConversation } from "../../../services/companion/conversations";
 import { editDraft, getDraft } from "../../../services/companion/drafts";
 import { resumeMessage, sendDraft } from "../../../services/companion/sending";

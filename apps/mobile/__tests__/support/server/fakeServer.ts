@@ -1,13 +1,13 @@
 import { create } from "axios";
 import { createAuthRoutes } from "./authRoutes";
-import { createChatRoutes } from "./chatRoutes";
+import { createCompanionRoutes } from "./companionRoutes";
 import { createDreamRoutes } from "./dreamRoutes";
 import { createMediaRoutes } from "./mediaRoutes";
 
 /** The API's HTTP contract behind a `fetch` function. A route is named like "POST /chat". */
 export function createFakeServer() {
   const auth = createAuthRoutes();
-  const chat = createChatRoutes();
+  const chat = createCompanionRoutes();
   const dreams = createDreamRoutes();
   const media = createMediaRoutes();
   const handlers = {

@@ -49,7 +49,7 @@ function createReplyStream() {
   };
 }
 
-export function createChatRoutes() {
+export function createCompanionRoutes() {
   const queuedStreams = [];
   let moderationCategory = "none";
 
