@@ -10,7 +10,7 @@ test.beforeEach(({ page }) => openHome(page));
 
 test("support sheet", async ({ page }) => {
   await page.goto("/support-plan");
-  await clickButton(page, "Get help now");
+  await clickButton(page, "Get support");
   await captureScreen(page, "support-sheet");
 
   await clickButton(page, /^Numbers for/);

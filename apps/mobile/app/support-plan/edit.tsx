@@ -7,7 +7,7 @@ import { useSupportPlan } from "../../hooks/useSupportPlan";
 
 const kindParamSchema = planEntryKindSchema.catch("warning_sign");
 
-export default function PlanEntryRoute(): ReactNode {
+export default function EditPlanEntryScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; kind?: string }>();
   const planQuery = useSupportPlan();
   if (!planQuery.isSuccess) return <QueryFallbackScreen query={planQuery} />;

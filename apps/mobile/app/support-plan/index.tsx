@@ -9,12 +9,12 @@ import { planEntryKindSchema } from "../../domain/support/supportPlan";
 import { useOpenSupportSheet } from "../../hooks/useOverlays";
 import { useSupportPlan } from "../../hooks/useSupportPlan";
 
-export default function SupportPlanRoute(): ReactNode {
+export default function SupportPlanScreen(): ReactNode {
   const planQuery = useSupportPlan();
   const openSupportSheet = useOpenSupportSheet();
   if (!planQuery.isSuccess) return <QueryFallbackScreen query={planQuery} />;
 
-  const helpButton = <Chip icon="call" label="Get help now" onPress={openSupportSheet} />;
+  const helpButton = <Chip icon="call" label="Get support" onPress={openSupportSheet} />;
   return (
     <ScrollScreen header={<NavigationBar actions={helpButton} />}>
       <PageHeading

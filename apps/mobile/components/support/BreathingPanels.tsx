@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
@@ -14,9 +13,11 @@ import { formatCount } from "../../domain/text";
 import type { BreathingSession } from "../../hooks/useBreathingSession";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { CenteredHeading } from "../ui/CenteredHeading";
 import { Chip, ChipGroup } from "../ui/Chip";
 import { FadeIn } from "../ui/FadeIn";
 import { ProgressBar } from "../ui/ProgressBar";
+import { ScreenWakeLock } from "../ui/ScreenWakeLock";
 
 const PHASE_HINTS: Record<BreathPhase, string> = {
   inhale: "Gently, through your nose",
@@ -68,7 +69,7 @@ export function ActivePanel({ session }: ActivePanelProps): ReactNode {
       title={position ? PHASE_LABELS[position.phase] : "Paused"}
       message={position ? PHASE_HINTS[position.phase] : "Carry on when you're ready"}
     >
-      {position && <ScreenWakeLock />}
+      {position && <ScreenWakeLock tag="breathing" />}
       <View style={styles.progress}>
         <ProgressBar label="Breathing progress" fraction={elapsedSec / durationSec} />
         <AppText variant="caption" color="textMuted" align="center">
@@ -108,12 +109,6 @@ export function FinishedPanel({ session, onClose }: FinishedPanelProps): ReactNo
   );
 }
 
-function ScreenWakeLock(): ReactNode {
-  // Releasing the wake lock rejects when Android has already destroyed the activity.
-  useKeepAwake("breathing", { suppressDeactivateWarnings: true });
-  return null;
-}
-
 interface PanelProps {
   title: string;
   message: string;
@@ -123,23 +118,16 @@ interface PanelProps {
 function Panel({ title, message, children }: PanelProps): ReactNode {
   return (
     <FadeIn style={styles.panel}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="display" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </View>
-      {children}
+      <CenteredHeading title={title} titleVariant="display" message={message} />
+      <View style={styles.controls}>{children}</View>
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
   // All panels share one height, so the artwork above them keeps its size.
-  panel: { minHeight: 224, gap: SPACING.lg },
-  text: { flexGrow: 1, gap: SPACING.sm },
+  panel: { minHeight: 224, justifyContent: "space-between", gap: SPACING.lg },
+  controls: { gap: SPACING.lg },
   durations: { justifyContent: "center" },
   progress: { gap: SPACING.sm, paddingHorizontal: SPACING.xxxl },
   finishedActions: { gap: SPACING.xs },

@@ -31,7 +31,7 @@ export function CrisisLineContact({ region }: CrisisLineContactProps): ReactNode
         <Button
           variant="soft"
           icon="globe-outline"
-          label={`Crisis lines · ${DIRECTORY_HOST}`}
+          label={`Open ${DIRECTORY_HOST}`}
           onPress={() => openUrl(DIRECTORY_URL)}
         />
         {directoryFallback}
@@ -71,11 +71,13 @@ export function CrisisLineContact({ region }: CrisisLineContactProps): ReactNode
 const styles = StyleSheet.create({
   details: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.md,
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
     // The link's touch target already provides the space below the row.
     marginBottom: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

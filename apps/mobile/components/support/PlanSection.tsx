@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import type { PlanEntryKind, SupportPlanEntry } from "../../domain/support/supportPlan";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
@@ -17,6 +18,7 @@ interface PlanSectionProps {
 
 export function PlanSection({ kind, entries }: PlanSectionProps): ReactNode {
   const router = useRouter();
+  const hasWidthForIcon = useHasWidthForDecoration();
   const { icon, tone, title, prompt, addLabel } = PLAN_SECTIONS[kind];
 
   function openEditor(params: { kind: PlanEntryKind; id?: string }): void {
@@ -26,7 +28,7 @@ export function PlanSection({ kind, entries }: PlanSectionProps): ReactNode {
   return (
     <ListGroup>
       <View style={styles.header}>
-        <IconTile icon={icon} tone={tone} />
+        {hasWidthForIcon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.headerText}>
           <AppText role="heading" variant="heading">
             {title}

@@ -2,7 +2,9 @@ import { usePathname, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useIsLocked } from "../../hooks/usePasscode";
 import { useHasProfile } from "../../hooks/useProfile";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import { useSupportRegion } from "../../hooks/useSupportRegion";
+import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { ListGroup } from "../ui/ListGroup";
@@ -10,6 +12,12 @@ import { ListRow } from "../ui/ListRow";
 import { SheetPanel } from "../ui/Sheet";
 import { CrisisLineContact } from "./CrisisLineContact";
 import { EmergencyContact } from "./EmergencyContact";
+
+const EMERGENCY_NOTICE =
+  "Stillmere can't help in an emergency. If you or someone else could be in danger, please reach a person now.";
+
+/** In a shorter scaled window the call buttons come first, so that they need no scrolling. */
+const NOTICE_FIRST_MIN_HEIGHT = 500;
 
 interface SupportSheetProps {
   onClose: () => void;
@@ -24,6 +32,7 @@ export function SupportSheet({
 }: SupportSheetProps): ReactNode {
   const router = useRouter();
   const { region } = useSupportRegion();
+  const isShort = useScaledWindow().height < NOTICE_FIRST_MIN_HEIGHT;
   const isLocked = useIsLocked();
   const canOpenPlan = useHasProfile() && !isLocked;
   const isOverConversation = usePathname().startsWith("/conversation/") && !isLocked;
@@ -36,12 +45,13 @@ export function SupportSheet({
   return (
     <SheetPanel
       title="You deserve support right now"
-      message="Stillmere can't help in an emergency. If you or someone else could be in danger, please reach a person now."
-      illustration={<IconTile icon="heart" />}
+      message={isShort ? undefined : EMERGENCY_NOTICE}
+      illustration={!isShort && <IconTile icon="heart" />}
       onClose={onClose}
     >
       <EmergencyContact region={region} />
       <CrisisLineContact region={region} />
+      {isShort && <AppText color="textMuted">{EMERGENCY_NOTICE}</AppText>}
       <ListGroup>
         {canOpenPlan && (
           <ListRow

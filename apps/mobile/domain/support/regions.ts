@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { defineSetting } from "../setting";
+import { foldText } from "../text";
 import regionData from "./regions.json";
 
 export interface Region {
@@ -53,9 +54,7 @@ export function searchRegions(query: string): Region[] {
 }
 
 function splitSearchWords(text: string): string[] {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f.'’]/g, "")
-    .toLowerCase()
+  return foldText(text)
+    .replace(/[.'’]/g, "")
     .split(/[\s&(),-]+/);
 }

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { collapseWhitespace, countCharacters } from "../text";
+import { collapseWhitespace } from "../text";
 import { timestampSchema } from "../timestamp";
 import { isPhoneNumber } from "./phoneNumber";
 
@@ -21,10 +21,7 @@ export const planEntryFormSchema = z.object({
     .string()
     .overwrite(collapseWhitespace)
     .min(1, "Write something first")
-    .refine(
-      (text) => countCharacters(text) <= PLAN_ENTRY_MAX_LENGTH,
-      `At most ${PLAN_ENTRY_MAX_LENGTH} characters`,
-    ),
+    .max(PLAN_ENTRY_MAX_LENGTH, `At most ${PLAN_ENTRY_MAX_LENGTH} characters`),
   phoneNumber: z
     .string()
     .overwrite(collapseWhitespace)
