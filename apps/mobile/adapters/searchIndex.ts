@@ -10,12 +10,12 @@ import type { SearchPhrase } from "../domain/search/searchQuery";
 export interface SearchIndex {
   /** Builds the index if it is missing. It is derived data, so no migration manages it. */
   prepare(db: Database): void;
-  /** Returns a condition that selects the rows of `source` that contain every phrase. */
+  /** Selects the rows of `source` that contain every phrase, or the newest `SEARCH_RESULT_LIMIT`. */
   createMatchCondition(db: Database, source: SearchSource, phrases: SearchPhrase[]): SQL;
 }
 
-// An index entry's rowid holds the row's time above the row's own rowid. FTS5 reads in rowid
-// order, so a query for a common word stops after the newest matches.
+// An index entry's rowid holds the row's time above the row's own rowid. FTS5 returns rowid
+// order, so a query for a common word loads and sorts only the newest rows.
 const ROWID_BIT_COUNT = 24;
 const ROWID_MASK = 2 ** ROWID_BIT_COUNT - 1;
 

@@ -1,12 +1,12 @@
 import { parseISO } from "date-fns/parseISO";
-import { and, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { SearchIndex } from "../adapters/searchIndex";
 import type { SearchPhrase } from "../domain/search/searchQuery";
 import type { Database } from "./database";
 import { IS_CURRENT_INTERPRETATION } from "./interpretations";
 import { conversations, messages } from "./schema/conversations";
 import { dreams, interpretations } from "./schema/dreams";
-import { SEARCH_RESULT_LIMIT, SEARCH_SOURCES } from "./searchSources";
+import { getDreamBodySql, SEARCH_RESULT_LIMIT, SEARCH_SOURCES } from "./searchSources";
 
 export interface SearchResult {
   kind: keyof typeof SEARCH_SOURCES;
@@ -20,6 +20,56 @@ export interface SearchResult {
   date: Date;
 }
 
+type SearchRow = Omit<SearchResult, "kind" | "date"> & { date: string };
+
+const DREAM_COLUMNS = {
+  parentId: dreams.id,
+  title: dreams.title,
+  date: dreams.dreamDate,
+};
+
+function listMessageRows(db: Database, isMatch: SQL): SearchRow[] {
+  return db
+    .select({
+      id: messages.id,
+      parentId: conversations.id,
+      title: conversations.title,
+      text: messages.text,
+      isMarkdown: eq(messages.role, "assistant").mapWith(Boolean),
+      date: messages.createdAt,
+    })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .where(isMatch)
+    .all();
+}
+
+function listDreamRows(db: Database, isMatch: SQL): SearchRow[] {
+  const text = sql.raw(getDreamBodySql("dreams")).mapWith(String);
+  return db
+    .select({ ...DREAM_COLUMNS, id: dreams.id, text })
+    .from(dreams)
+    .where(isMatch)
+    .all();
+}
+
+function listInterpretationRows(db: Database, isMatch: SQL): SearchRow[] {
+  const { table, getTextSql } = SEARCH_SOURCES.interpretation;
+  const text = sql.raw(getTextSql(table)).mapWith(String);
+  return db
+    .select({ ...DREAM_COLUMNS, id: interpretations.id, text })
+    .from(interpretations)
+    .innerJoin(dreams, eq(dreams.id, interpretations.dreamId))
+    .where(and(isMatch, IS_CURRENT_INTERPRETATION))
+    .all();
+}
+
+const ROW_READERS = [
+  { kind: "message", listRows: listMessageRows },
+  { kind: "dream", listRows: listDreamRows },
+  { kind: "interpretation", listRows: listInterpretationRows },
+] as const;
+
 /** Returns the newest entries that contain every phrase. */
 export function searchEntries(
   db: Database,
@@ -27,59 +77,15 @@ export function searchEntries(
   phrases: SearchPhrase[],
 ): SearchResult[] {
   if (phrases.length === 0) return [];
-  const matchRows = (kind: SearchResult["kind"]): SQL =>
-    index.createMatchCondition(db, SEARCH_SOURCES[kind], phrases);
-  const dreamColumns = {
-    parentId: dreams.id,
-    title: dreams.title,
-    date: dreams.dreamDate,
-  };
-
-  const messageResults = db
-    .select({
-      ...selectSourceColumns("message"),
-      parentId: conversations.id,
-      title: conversations.title,
-      date: messages.createdAt,
-      isMarkdown: eq(messages.role, "assistant").mapWith(Boolean),
-    })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(matchRows("message"))
-    .orderBy(desc(messages.createdAt))
-    .limit(SEARCH_RESULT_LIMIT)
-    .all();
-  const dreamResults = db
-    .select({ ...selectSourceColumns("dream"), ...dreamColumns })
-    .from(dreams)
-    .where(matchRows("dream"))
-    .orderBy(desc(dreams.dreamDate))
-    .limit(SEARCH_RESULT_LIMIT)
-    .all();
-  const interpretationResults = db
-    .select({ ...selectSourceColumns("interpretation"), ...dreamColumns })
-    .from(interpretations)
-    .innerJoin(dreams, eq(dreams.id, interpretations.dreamId))
-    .where(and(matchRows("interpretation"), IS_CURRENT_INTERPRETATION))
-    .orderBy(desc(dreams.dreamDate))
-    .limit(SEARCH_RESULT_LIMIT)
-    .all();
-
-  return [...messageResults, ...dreamResults, ...interpretationResults]
-    .map((result) => ({ ...result, date: parseISO(result.date) }))
+  const results = ROW_READERS.flatMap(({ kind, listRows }) => {
+    const isMatch = index.createMatchCondition(db, SEARCH_SOURCES[kind], phrases);
+    return listRows(db, isMatch).map((row) => ({
+      ...row,
+      kind,
+      date: parseISO(row.date),
+    }));
+  });
+  return results
     .sort((first, second) => second.date.getTime() - first.date.getTime())
     .slice(0, SEARCH_RESULT_LIMIT);
-}
-
-function selectSourceColumns(kind: SearchResult["kind"]): {
-  kind: SQL<SearchResult["kind"]>;
-  id: SQL<string>;
-  text: SQL<string>;
-} {
-  const { table, getTextSql } = SEARCH_SOURCES[kind];
-  return {
-    kind: sql`${kind}`,
-    id: sql`${sql.identifier(table)}.id`,
-    text: sql`${sql.raw(getTextSql(table))}`,
-  };
 }

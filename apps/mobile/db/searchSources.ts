@@ -13,8 +13,18 @@ function joinLines(...expressions: string[]): string {
   return `concat_ws(char(10), ${expressions.join(", ")})`;
 }
 
-function selectJsonStrings(column: string): string {
-  return `(SELECT group_concat(value, char(10)) FROM json_tree(${column}) WHERE type = 'text')`;
+/** Joins `itemSql` for each `value` of the JSON array in `column`. */
+function joinArray(column: string, separator: string, itemSql = "value"): string {
+  return `(SELECT group_concat(${itemSql}, '${separator}') FROM json_each(${column}))`;
+}
+
+/** Returns the SQL expression for a dream's text without its title. */
+export function getDreamBodySql(row: string): string {
+  return joinLines(
+    `${row}.description`,
+    `${row}.life_context`,
+    joinArray(`${row}.tags`, " ", "'#' || value"),
+  );
 }
 
 export const SEARCH_SOURCES = {
@@ -26,13 +36,7 @@ export const SEARCH_SOURCES = {
   dream: {
     table: "dreams",
     timeColumn: "dream_date",
-    getTextSql: (row) =>
-      joinLines(
-        `${row}.description`,
-        `${row}.life_context`,
-        selectJsonStrings(`${row}.tags`),
-        `${row}.title`,
-      ),
+    getTextSql: (row) => joinLines(`${row}.title`, getDreamBodySql(row)),
   },
   interpretation: {
     table: "interpretations",
@@ -40,9 +44,13 @@ export const SEARCH_SOURCES = {
     getTextSql: (row) =>
       joinLines(
         `${row}.waking_links`,
-        selectJsonStrings(`${row}.symbols`),
-        selectJsonStrings(`${row}.questions`),
-        selectJsonStrings(`${row}.themes`),
+        joinArray(
+          `${row}.symbols`,
+          "\n",
+          "concat(value ->> 'symbol', ': ', value ->> 'reflection')",
+        ),
+        joinArray(`${row}.questions`, "\n"),
+        joinArray(`${row}.themes`, ", "),
       ),
   },
 } satisfies Record<string, SearchSource>;

@@ -1,12 +1,13 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { EMOTION_COLORS } from "../../constants/palettes";
 import { SPACING } from "../../constants/tokens";
 import { formatDreamDate } from "../../domain/dreams/calendarDate";
 import { type DreamSummary, WAKE_EMOTION_LABELS } from "../../domain/dreams/dream";
 import { collapseWhitespace } from "../../domain/text";
 import { useLocale } from "../../hooks/useDevice";
+import { useHasWidthForDecoration, useScaledWindow } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { PressableCard } from "../ui/Card";
@@ -14,7 +15,7 @@ import { ChipGroup } from "../ui/Chip";
 import { IconTile } from "../ui/IconTile";
 import { EMOTION_ICONS } from "./emotionIcons";
 
-/** In a narrower window, at the default text size, the badges move below the excerpt. */
+/** Below this scaled window width, the badges move below the excerpt. */
 const WIDE_LAYOUT_MIN_WIDTH = 375;
 
 interface DreamCardProps {
@@ -24,8 +25,8 @@ interface DreamCardProps {
 
 export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
   const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= WIDE_LAYOUT_MIN_WIDTH;
+  const showsIcon = useHasWidthForDecoration();
+  const isWide = useScaledWindow().width >= WIDE_LAYOUT_MIN_WIDTH;
   const { title, wakeEmotion, isInterpreted, recurring } = dream;
   const date = formatDreamDate(dream.dreamDate, now, useLocale());
   const emotion = WAKE_EMOTION_LABELS[wakeEmotion];
@@ -50,9 +51,14 @@ export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
       style={styles.card}
     >
       <View style={styles.header}>
-        <IconTile icon={EMOTION_ICONS[wakeEmotion]} tint={EMOTION_COLORS[wakeEmotion]} />
+        {showsIcon && (
+          <IconTile
+            icon={EMOTION_ICONS[wakeEmotion]}
+            tint={EMOTION_COLORS[wakeEmotion]}
+          />
+        )}
         <View style={styles.headerText}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted">

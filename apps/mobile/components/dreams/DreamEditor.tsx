@@ -5,6 +5,7 @@ import { useGoBack } from "../../hooks/useBackNavigation";
 import { useDreamEditor } from "../../hooks/useDreamEditor";
 import { useInterpretDream } from "../../hooks/useDreams";
 import { useShowToast } from "../../hooks/useOverlays";
+import { useScaledWindow } from "../../hooks/useScaledWindow";
 import type { DreamEditorSession } from "../../services/dreams/editorSession";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { NavigationBar } from "../ui/NavigationBar";
@@ -12,6 +13,9 @@ import { ScrollScreen } from "../ui/ScrollScreen";
 import { TextLink } from "../ui/TextLink";
 import { DreamEditorFooter } from "./DreamEditorFooter";
 import { DreamFields } from "./DreamFields";
+
+/** Below this scaled window height, the keyboard and a sticky footer would cover the field. */
+const STICKY_FOOTER_MIN_HEIGHT = 400;
 
 const DISCARD_DRAFT_PROMPT = {
   title: "Discard this draft?",
@@ -37,6 +41,7 @@ export function DreamEditor({ session }: DreamEditorProps): ReactNode {
   const { form, maximumDate, hasDraft, discardDraft, save } = useDreamEditor(session);
   const interpretDream = useInterpretDream();
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
+  const hasStickyFooter = useScaledWindow().height >= STICKY_FOOTER_MIN_HEIGHT;
   const isNewDream = session.savedDream === null;
 
   function submitForm(onSuccess: () => void): void {
@@ -61,6 +66,14 @@ export function DreamEditor({ session }: DreamEditorProps): ReactNode {
     setIsDiscardSheetOpen(false);
   }
 
+  const footer = (
+    <DreamEditorFooter
+      isDisabled={save.isPending || save.isSuccess}
+      onSave={() => submitForm(closeEditor)}
+      onInterpret={() => submitForm(openInterpretation)}
+    />
+  );
+
   return (
     <ScrollScreen
       header={
@@ -78,13 +91,7 @@ export function DreamEditor({ session }: DreamEditorProps): ReactNode {
           }
         />
       }
-      footer={
-        <DreamEditorFooter
-          isDisabled={save.isPending || save.isSuccess}
-          onSave={() => submitForm(closeEditor)}
-          onInterpret={() => submitForm(openInterpretation)}
-        />
-      }
+      footer={hasStickyFooter && footer}
     >
       <DreamFields
         control={form.control}
@@ -92,6 +99,7 @@ export function DreamEditor({ session }: DreamEditorProps): ReactNode {
         isNewDream={isNewDream}
         hasDraft={hasDraft}
       />
+      {!hasStickyFooter && footer}
       <ConfirmationSheet
         {...(isNewDream ? DISCARD_DRAFT_PROMPT : DISCARD_CHANGES_PROMPT)}
         isOpen={isDiscardSheetOpen}

@@ -43,7 +43,7 @@ export function DreamFields({
         control={control}
         name="title"
         label="Title"
-        placeholder="Give it a name (optional)"
+        placeholder="Optional"
         returnKeyType="done"
       />
       <WakeEmotionField control={control} />

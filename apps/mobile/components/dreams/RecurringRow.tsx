@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { useColors } from "../../context/PaletteContext";
 import type { DreamForm } from "../../hooks/useDreamEditor";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
@@ -17,6 +18,7 @@ interface RecurringRowProps {
 
 export function RecurringRow({ control }: RecurringRowProps): ReactNode {
   const colors = useColors();
+  const showsIcon = useHasWidthForDecoration();
   const { value: isChecked, onChange } = useController({
     control,
     name: "recurring",
@@ -29,7 +31,7 @@ export function RecurringRow({ control }: RecurringRowProps): ReactNode {
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <IconTile icon="repeat" size={34} />
+      {showsIcon && <IconTile icon="repeat" size={34} />}
       <AppText variant="bodyMedium" style={styles.label}>
         {LABEL}
       </AppText>

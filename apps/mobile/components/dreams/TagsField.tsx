@@ -24,7 +24,7 @@ export function TagsField({ control }: TagsFieldProps): ReactNode {
       <TextField
         ref={ref}
         label="Tags"
-        placeholder="house, water, old friend"
+        placeholder="house, water"
         autoCapitalize="none"
         returnKeyType="done"
         value={value}

@@ -16,9 +16,8 @@ import { ScrollScreen } from "../ui/ScrollScreen";
 import { SkeletonCards } from "../ui/Skeleton";
 
 function describeCriteria(criteria: DreamCriteria): string {
-  const subject =
-    "emotion" in criteria ? "Dreams that left this feeling" : "Dreams where this appears";
-  return `${subject}, from ${criteria.period ? describePeriod(criteria.period) : "your whole journal"}.`;
+  const scope = criteria.period ? describePeriod(criteria.period) : "your whole journal";
+  return `${"emotion" in criteria ? "Felt on waking" : "Where it appears"} in ${scope}`;
 }
 
 interface MatchingDreamListProps {

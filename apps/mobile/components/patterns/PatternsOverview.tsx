@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { hasAnyActivity, type Patterns } from "../../domain/patterns/patterns";
 import { describePeriod } from "../../domain/patterns/period";
@@ -12,6 +12,8 @@ import { ListeningCard } from "./ListeningCard";
 import { MoodCard } from "./MoodCard";
 import { PatternCard } from "./PatternCard";
 import { SymbolChips } from "./SymbolChips";
+
+const TOTAL_CARD_MIN_WIDTH = 120;
 
 interface PatternsOverviewProps {
   patterns: Patterns;
@@ -43,10 +45,7 @@ export function PatternsOverview({ patterns }: PatternsOverviewProps): ReactNode
       <SymbolsCard {...patterns} />
       <ListeningCard {...patterns} />
       <View style={styles.totals}>
-        <TotalCard
-          total={dreamCount}
-          label={dreamCount === 1 ? "dream remembered" : "dreams remembered"}
-        />
+        <TotalCard total={dreamCount} label={dreamCount === 1 ? "dream" : "dreams"} />
         <TotalCard
           total={conversationCount}
           label={conversationCount === 1 ? "conversation" : "conversations"}
@@ -85,8 +84,13 @@ interface TotalCardProps {
 }
 
 function TotalCard({ total, label }: TotalCardProps): ReactNode {
+  const flexBasis = TOTAL_CARD_MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible aria-label={`${total} ${label}`} style={styles.total}>
+    <Card
+      accessible
+      aria-label={`${total} ${label}`}
+      style={[styles.total, { flexBasis }]}
+    >
       <AppText variant="title">{total.toLocaleString()}</AppText>
       <AppText variant="caption" color="textMuted">
         {label}
@@ -97,7 +101,7 @@ function TotalCard({ total, label }: TotalCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.md },
-  totals: { flexDirection: "row", gap: SPACING.md },
-  total: { flex: 1 },
+  totals: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  total: { flexGrow: 1, flexShrink: 1 },
   note: { padding: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { AppText } from "../ui/AppText";
 import { ChartCanvas } from "./ChartCanvas";
 
 /** Axis labels share one row or column, so they scale less than other text. */
-export const AXIS_MAX_FONT_SCALE = 1.15;
+export const AXIS_MAX_FONT_SCALE = 1.1;
 
 const BUCKET_DATE_STYLES = {
   week: "weekday",
@@ -71,5 +71,6 @@ export function TimeChart({
 const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
   axis: { flexDirection: "row", justifyContent: "space-between" },
-  dayLabel: { flex: 1 },
+  // A long name can extend beyond its column.
+  dayLabel: { flex: 1, marginHorizontal: -SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { SPACING, TYPOGRAPHY } from "../../constants/tokens";
 import type { WeekActivity } from "../../domain/patterns/patterns";
 import { formatCount } from "../../domain/text";
 import { useWeekActivity } from "../../hooks/usePatterns";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
 import { Chevron } from "../ui/ListRow";
@@ -25,6 +26,7 @@ function describeWeek(week: WeekActivity | undefined): string {
 export function WeekCard(): ReactNode {
   const router = useRouter();
   const { data: week, isPending } = useWeekActivity();
+  const showsChart = useHasWidthForDecoration();
   const summary = describeWeek(week);
 
   return (
@@ -43,7 +45,7 @@ export function WeekCard(): ReactNode {
           </AppText>
         )}
       </View>
-      {week && (
+      {week && showsChart && (
         <Svg {...CHART_SIZE}>
           <ColumnSeries {...CHART_SIZE} values={week.dailyEntryCounts} />
         </Svg>

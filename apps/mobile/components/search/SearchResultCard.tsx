@@ -1,18 +1,19 @@
 import { isThisYear } from "date-fns/isThisYear";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { FONTS, SPACING } from "../../constants/tokens";
-import { createStylesHook } from "../../context/PaletteContext";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SPACING } from "../../constants/tokens";
 import type { SearchResult } from "../../db/search";
 import { convertToPlainText } from "../../domain/companion/markdown";
 import { formatDate } from "../../domain/dateFormat";
 import { createExcerpt } from "../../domain/search/excerpt";
 import type { SearchPhrase } from "../../domain/search/searchQuery";
 import { useLocale } from "../../hooks/useDevice";
+import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
+import { HighlightedText } from "./HighlightedText";
 
 /** At the default text size. Larger text gets more lines, so that the match stays visible. */
 const EXCERPT_LINE_COUNT = 3;
@@ -29,17 +30,16 @@ interface SearchResultCardProps {
 }
 
 export function SearchResultCard({ result, phrases }: SearchResultCardProps): ReactNode {
-  const styles = useStyles();
   const router = useRouter();
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
+  const showsIcon = useHasWidthForDecoration();
 
   const { label, icon } = RESULT_KINDS[result.kind];
   const dateStyle = isThisYear(result.date) ? "dayMonth" : "dayMonthYear";
   const subtitle = `${label} · ${formatDate(result.date, dateStyle, locale)}`;
   const plainText = result.isMarkdown ? convertToPlainText(result.text) : result.text;
   const excerpt = createExcerpt(plainText, phrases);
-  const excerptText = excerpt.map(({ text }) => text).join("");
   const route =
     result.kind === "message"
       ? `/conversation/${result.parentId}?messageId=${result.id}`
@@ -47,42 +47,36 @@ export function SearchResultCard({ result, phrases }: SearchResultCardProps): Re
 
   return (
     <PressableCard
-      aria-label={`${result.title}, ${subtitle}, ${excerptText}`}
+      aria-label={`${result.title}, ${subtitle}, ${excerpt}`}
       onPress={() => router.navigate(route)}
       style={styles.card}
     >
       <View style={styles.header}>
-        <IconTile icon={icon} />
+        {showsIcon && <IconTile icon={icon} />}
         <View style={styles.heading}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {result.title}
-          </AppText>
+          <HighlightedText
+            text={result.title}
+            phrases={phrases}
+            variant="bodyStrong"
+            numberOfLines={Math.round(fontScale)}
+          />
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
         </View>
       </View>
-      <AppText
+      <HighlightedText
+        text={excerpt}
+        phrases={phrases}
         color="textMuted"
         numberOfLines={Math.round(EXCERPT_LINE_COUNT * fontScale)}
-      >
-        {excerpt.map(({ text, isMatch }, index) =>
-          isMatch ? (
-            <AppText key={index} color="accent" style={styles.match}>
-              {text}
-            </AppText>
-          ) : (
-            text
-          ),
-        )}
-      </AppText>
+      />
     </PressableCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginBottom: SPACING.md },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   heading: { flex: 1 },
-  match: { fontFamily: FONTS.bold, backgroundColor: colors.accentSoft },
-}));
+});

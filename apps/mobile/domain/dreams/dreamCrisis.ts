@@ -1,4 +1,4 @@
-import { detectCrisis } from "../crisisRules";
+import { detectCrisis } from "../crisis/rules";
 import type { DreamContent } from "./dream";
 
 /** `lifeContext` is checked as waking text, and the other fields as a dream report. */

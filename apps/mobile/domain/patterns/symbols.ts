@@ -55,9 +55,13 @@ export function findSharedSymbols(
   otherDreams: DreamSymbols[],
 ): SharedSymbols {
   const ownSymbols = listOccurrences(dream);
+  const distinctNames = new Set(otherDreams.flatMap(({ symbolNames }) => symbolNames));
+  const keysByName = new Map(
+    [...distinctNames].map((name) => [name, getSymbolKey(name)]),
+  );
   const matches = otherDreams
     .map(({ id, symbolNames }) => {
-      const keys = symbolNames.map(getSymbolKey);
+      const keys = symbolNames.map((name) => keysByName.get(name));
       return { id, symbols: ownSymbols.filter(({ key }) => keys.includes(key)) };
     })
     .filter(({ symbols }) => symbols.length > 0)

@@ -4,33 +4,9 @@ import { findPhraseRanges, type SearchPhrase, type TextRange } from "./searchQue
 const LEADING_CONTEXT_LENGTH = 40;
 const MAX_EXCERPT_LENGTH = 200;
 
-export interface ExcerptSegment {
+export interface TextSegment {
   text: string;
   isMatch: boolean;
-}
-
-/** Splits `fullText` into plain and matching segments, from shortly before the first match. */
-export function createExcerpt(
-  fullText: string,
-  phrases: SearchPhrase[],
-): ExcerptSegment[] {
-  const line = convertToSingleLine(fullText);
-  const contextStart =
-    (findMatches(line, phrases)[0]?.start ?? 0) - LEADING_CONTEXT_LENGTH;
-  const excerptStart = line.lastIndexOf(" ", contextStart) + 1;
-  const text = truncateText(line.slice(excerptStart), MAX_EXCERPT_LENGTH);
-
-  const segments: ExcerptSegment[] =
-    excerptStart > 0 ? [{ text: "…", isMatch: false }] : [];
-  let position = 0;
-  for (const { start, end } of findMatches(text, phrases)) {
-    if (start < position) continue;
-    segments.push({ text: text.slice(position, start), isMatch: false });
-    segments.push({ text: text.slice(start, end), isMatch: true });
-    position = end;
-  }
-  segments.push({ text: text.slice(position), isMatch: false });
-  return segments.filter((segment) => segment.text !== "");
 }
 
 function findMatches(text: string, phrases: SearchPhrase[]): TextRange[] {
@@ -39,7 +15,29 @@ function findMatches(text: string, phrases: SearchPhrase[]): TextRange[] {
     .sort((first, second) => first.start - second.start);
 }
 
-/** A line that ends in a word, such as a tag or a title, is followed by a visible separator. */
-function convertToSingleLine(text: string): string {
-  return collapseWhitespace(text.trim().replace(/([\p{L}\p{N}])\n/gu, "$1 · "));
+/** Joins each phrase's first matching line. Returns the start of `text` if nothing matches. */
+export function createExcerpt(text: string, phrases: SearchPhrase[]): string {
+  const lines = text.split("\n");
+  const matchingLines = phrases.flatMap(
+    (phrase) => lines.find((line) => findPhraseRanges(line, phrase).length > 0) ?? [],
+  );
+  const passage = collapseWhitespace([...new Set(matchingLines)].join(" … ") || text);
+  const matchStart = findMatches(passage, phrases)[0]?.start ?? 0;
+  const start = passage.lastIndexOf(" ", matchStart - LEADING_CONTEXT_LENGTH) + 1;
+  return truncateText(
+    `${start > 0 ? "…" : ""}${passage.slice(start)}`,
+    MAX_EXCERPT_LENGTH,
+  );
+}
+
+export function splitAtMatches(text: string, phrases: SearchPhrase[]): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let position = 0;
+  for (const { start, end } of findMatches(text, phrases)) {
+    if (start < position) continue;
+    segments.push({ text: text.slice(position, start), isMatch: false });
+    segments.push({ text: text.slice(start, end), isMatch: true });
+    position = end;
+  }
+  return [...segments, { text: text.slice(position), isMatch: false }];
 }

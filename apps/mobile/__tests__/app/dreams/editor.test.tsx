@@ -6,7 +6,6 @@ import { phone } from "../../support/fixtures";
 import {
   enterText,
   pressControl,
-  renderApp,
   setLifecycleState,
   setOnline,
   simulateEvent,

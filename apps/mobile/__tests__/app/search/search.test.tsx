@@ -33,6 +33,12 @@ describe("the excerpt", () => {
     },
   );
 
+  it("is the start of the description when only the title matches", async () => {
+    await enterQuery("orchard");
+
+    expect(await screen.findByText(/^Every tree had a different season/)).toBeVisible();
+  });
+
   it("omits the markdown of a reply", async () => {
     storeConversation(account, ["Hello", "## A **zeppelin** drifts"]);
 

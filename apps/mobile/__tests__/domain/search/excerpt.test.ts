@@ -1,9 +1,10 @@
 import fc from "fast-check";
-import { createExcerpt } from "../../../domain/search/excerpt";
+import { createExcerpt, splitAtMatches } from "../../../domain/search/excerpt";
 import { parseSearchQuery } from "../../../domain/search/searchQuery";
 
 function formatExcerpt(text, query) {
-  return createExcerpt(text, parseSearchQuery(query))
+  const phrases = parseSearchQuery(query);
+  return splitAtMatches(createExcerpt(text, phrases), phrases)
     .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join("");
 }
@@ -50,8 +51,13 @@ it("ends after 200 characters", () => {
   );
 });
 
-it("separates lines that are not sentences", () => {
-  expect(formatExcerpt("It rained.\nwater\nhome", "water")).toBe(
-    "It rained. [water] · home",
+it.each([
+  ["water", "The [water] rose."],
+  ["water rose", "The [water] [rose]."],
+  ["rain home", "It [rained]. … #water #[home]"],
+  ["zeppelin", "It rained. The water rose. #water #home"],
+])("selects the lines to show for the query %j", (query, expected) => {
+  expect(formatExcerpt("It rained.\nThe water rose.\n#water #home", query)).toBe(
+    expected,
   );
 });
