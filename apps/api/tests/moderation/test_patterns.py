@@ -7,7 +7,9 @@ from hypothesis import strategies as st
 from stillmere_api.moderation.matcher import IndexedText
 from stillmere_api.moderation.patterns import Slot, compile_pattern
 from stillmere_api.moderation.rule_set import RULE_SET
+from stillmere_api.moderation.tokens import tokenize_text
 
+PATTERNS = [rule.pattern for rule in RULE_SET.list_rules()]
 TERM_ENTRIES = [entry for entries in RULE_SET.terms.values() for entry in entries]
 
 
@@ -42,8 +44,8 @@ def test_source_compiles_to_slot(source, expected):
     assert compile_pattern(source) == [expected]
 
 
-def test_every_pattern_starts_with_a_required_slot():
-    kinds = {compile_pattern(pattern)[0].kind for pattern in RULE_SET.list_patterns()}
+def test_every_pattern_and_term_entry_starts_with_a_required_slot():
+    kinds = {compile_pattern(source)[0].kind for source in PATTERNS + TERM_ENTRIES}
 
     assert kinds == {"required"}
 
@@ -53,9 +55,16 @@ def test_term_entries_use_only_the_optional_operator():
 
 
 def test_every_term_is_referenced():
-    sources = " ".join(RULE_SET.list_patterns() + TERM_ENTRIES)
+    sources = " ".join(PATTERNS + TERM_ENTRIES)
 
     assert set(re.findall(r"\{(\w+)\}", sources)) == set(RULE_SET.terms)
+
+
+def test_every_pattern_word_is_a_canonical_token():
+    sources = re.sub(r"\{\w+\}", "", " ".join(PATTERNS + TERM_ENTRIES))
+    words = set(re.findall(r"[^ /_!?*.]+", sources))
+
+    assert {word for word in words if tokenize_text(word) != [".", word, "."]} == set()
 
 
 @settings(derandomize=True, deadline=None)

@@ -10,7 +10,16 @@ from stillmere_api.moderation.rules import detect_crisis
 from stillmere_api.moderation.templates import get_reply_template
 
 CASE_GROUPS = json.loads(Path(__file__).with_name("crisis_cases.json").read_bytes())["groups"]
-EXCLUSION_RULES = [rule for group in RULE_SET.exclusions for rule in group.rules]
+FLAGGED_EXAMPLES = [
+    (rule.example, group.category)
+    for group in RULE_SET.groups
+    for rule in group.rules
+    if rule.weight > 0
+]
+UNFLAGGED_EXAMPLES = [
+    *(rule.example for group in RULE_SET.groups for rule in group.rules if rule.weight < 0),
+    *(rule.example for group in RULE_SET.exclusions for rule in group.rules),
+]
 
 
 @pytest.mark.parametrize(
@@ -25,16 +34,13 @@ def test_shared_case_has_expected_category(text, is_dream_report, expected):
     assert detect_crisis(text, is_dream_report=is_dream_report) == expected
 
 
-@pytest.mark.parametrize(
-    ("example", "expected"),
-    [(rule.example, group.category) for group in RULE_SET.groups for rule in group.rules],
-)
+@pytest.mark.parametrize(("example", "expected"), FLAGGED_EXAMPLES)
 def test_example_has_its_group_category(example, expected):
     assert detect_crisis(example) == expected
 
 
-@pytest.mark.parametrize("example", [rule.example for rule in EXCLUSION_RULES])
-def test_excluded_example_is_not_flagged(example):
+@pytest.mark.parametrize("example", UNFLAGGED_EXAMPLES)
+def test_example_of_exclusion_or_negative_weight_is_not_flagged(example):
     assert detect_crisis(example) is None
 
 
@@ -44,7 +50,7 @@ def test_pattern_matches_its_own_example(rule):
 
 
 def test_rule_set_has_at_most_100_patterns():
-    assert len(RULE_SET.list_patterns()) <= 100
+    assert len(RULE_SET.list_rules()) <= 100
 
 
 @pytest.mark.parametrize("category", ["self_harm", "violence"])

@@ -9,7 +9,7 @@ from stillmere_api.moderation.tokens import SENTENCE_END, tokenize_text
 # The start index and the exclusive end index of a run of tokens.
 Span = tuple[int, int]
 
-_PATTERNS = {source: compile_pattern(source) for source in RULE_SET.list_patterns()}
+_PATTERNS = {rule.pattern: compile_pattern(rule.pattern) for rule in RULE_SET.list_rules()}
 _PHRASES = {phrase for slots in _PATTERNS.values() for slot in slots for phrase in slot.phrases}
 _PHRASE_PREFIXES = {
     phrase.rsplit(" ", count)[0] for phrase in _PHRASES for count in range(phrase.count(" ") + 1)

@@ -34,14 +34,14 @@ def _find_explicit_indexes(tokens: list[str], starts: set[int], ends: set[int]) 
     return indexes
 
 
-def _find_aside_indexes(text: IndexedText) -> set[int]:
-    """Return the token indexes of the sentences that match the `aside` rule."""
-    starts = _find_starts(text, _RULES.aside)
+def _find_waking_indexes(text: IndexedText) -> set[int]:
+    """Return the token indexes of the sentences that match the `waking_sentence` rule."""
+    starts = _find_starts(text, _RULES.waking_sentence)
     if not starts:
         return set()
     sentence_numbers = list(accumulate(int(token == SENTENCE_END) for token in text.tokens))
-    aside_numbers = {sentence_numbers[start] for start in starts}
-    return {index for index, number in enumerate(sentence_numbers) if number in aside_numbers}
+    waking_numbers = {sentence_numbers[start] for start in starts}
+    return {index for index, number in enumerate(sentence_numbers) if number in waking_numbers}
 
 
 def find_narration(text: IndexedText, *, is_dream_report: bool) -> Narration:
@@ -59,5 +59,5 @@ def find_narration(text: IndexedText, *, is_dream_report: bool) -> Narration:
     return Narration(
         score=math.inf if is_dream_report else score,
         explicit_indexes=_find_explicit_indexes(text.tokens, starts, ends),
-        inferred_indexes=set(range(start, end)) - _find_aside_indexes(text),
+        inferred_indexes=set(range(start, end)) - _find_waking_indexes(text),
     )

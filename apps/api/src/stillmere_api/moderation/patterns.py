@@ -1,4 +1,4 @@
-"""Compiles the pattern syntax that the description of rules.json defines."""
+"""Compiles the pattern syntax that docs/safety.md defines. Terms expand into phrases."""
 
 from dataclasses import dataclass
 from functools import cache

@@ -1,4 +1,4 @@
-"""Schema of rules.json, whose description defines each field."""
+"""Schema of rules.json. docs/safety.md defines each field and the pattern syntax."""
 
 from importlib.resources import files
 from typing import Literal
@@ -13,32 +13,33 @@ class Rule(BaseModel):
     pattern: str
 
 
-class RuleGroup(BaseModel):
+class WeightedRule(Rule):
+    weight: int
+
+
+class CrisisGroup(BaseModel):
+    name: str
+    category: CrisisCategory
+    narration_threshold: int | None
+    rules: list[WeightedRule]
+
+
+class ExclusionGroup(BaseModel):
     name: str
     rules: list[Rule]
 
 
-class CrisisGroup(RuleGroup):
-    category: CrisisCategory
-    minimum_matches: int
-    narration_threshold: int | None
-    unless: str | None = None
-
-
-class NarrationCue(Rule):
-    weight: int
-
-
 class NarrationRules(BaseModel):
-    cues: list[NarrationCue]
-    start: NarrationCue
+    cues: list[WeightedRule]
+    start: WeightedRule
     ends: list[Rule]
-    aside: Rule
+    waking_sentence: Rule
 
 
 class RuleSet(BaseModel):
+    minimum_score: int
     groups: list[CrisisGroup]
-    exclusions: list[RuleGroup]
+    exclusions: list[ExclusionGroup]
     narration: NarrationRules
     terms: dict[str, list[str]]
     ignored_words: list[str]
@@ -46,17 +47,12 @@ class RuleSet(BaseModel):
 
     def list_rules(self) -> list[Rule]:
         return [
-            *(rule for group in [*self.groups, *self.exclusions] for rule in group.rules),
+            *(rule for group in self.groups for rule in group.rules),
+            *(rule for group in self.exclusions for rule in group.rules),
             *self.narration.cues,
             self.narration.start,
             *self.narration.ends,
-            self.narration.aside,
-        ]
-
-    def list_patterns(self) -> list[str]:
-        return [
-            *(rule.pattern for rule in self.list_rules()),
-            *(group.unless for group in self.groups if group.unless),
+            self.narration.waking_sentence,
         ]
 
 

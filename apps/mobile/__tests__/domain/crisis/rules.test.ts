@@ -2,18 +2,21 @@ import ruleSet from "@stillmere/shared/crisisRules.json";
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
 
-import cases from "../../../api/tests/moderation/crisis_cases.json";
-import { detectCrisis, getReplyTemplate } from "../../domain/crisisRules";
+import cases from "../../../../api/tests/moderation/crisis_cases.json";
+import { detectCrisis, getReplyTemplate } from "../../../domain/crisis/rules";
 
 const corpus = readFileSync(
-  require.resolve("../../../api/tests/moderation/crisis_corpus.jsonl"),
+  require.resolve("../../../../api/tests/moderation/crisis_corpus.jsonl"),
   "utf8",
 )
   .trim()
   .split("\n")
   .map((line) => JSON.parse(line));
-const crisisExamples = ruleSet.groups.flatMap(({ category, rules }) =>
-  rules.map(({ example }) => ({ category, example })),
+const groupExamples = ruleSet.groups.flatMap(({ category, rules }) =>
+  rules.map(({ example, weight }) => ({
+    example,
+    expected: weight > 0 ? category : null,
+  })),
 );
 const excludedExamples = ruleSet.exclusions.flatMap(({ rules }) =>
   rules.map(({ example }) => example),
@@ -34,8 +37,8 @@ describe("detectCrisis", () => {
     });
   });
 
-  it.each(crisisExamples)("flags the example $example", ({ category, example }) => {
-    expect(detectCrisis(example)).toBe(category);
+  it.each(groupExamples)("returns $expected for $example", ({ example, expected }) => {
+    expect(detectCrisis(example)).toBe(expected);
   });
 
   it.each(excludedExamples)("does not flag the excluded example %j", (example) => {

@@ -1,7 +1,7 @@
 import ruleSet from "@stillmere/shared/crisisRules.json";
 
-import { findSpans, type IndexedText, listIndexes } from "./crisisMatcher";
-import { SENTENCE_END } from "./crisisTokens";
+import { findSpans, type IndexedText, listIndexes } from "./matcher";
+import { SENTENCE_END } from "./tokens";
 
 interface Narration {
   score: number;
@@ -40,20 +40,20 @@ function findExplicitIndexes(
   return [...indexes];
 }
 
-/** Returns `indexes` without those of the sentences that match the `aside` rule. */
-function removeAsides(text: IndexedText, indexes: number[]): number[] {
+/** Returns `indexes` without those of the sentences that match the `waking_sentence` rule. */
+function removeWakingSentences(text: IndexedText, indexes: number[]): number[] {
   let sentenceCount = 0;
   const sentenceNumbers = text.tokens.map((token) => {
     if (token === SENTENCE_END) sentenceCount += 1;
     return sentenceCount;
   });
-  const starts = findStarts(text, RULES.aside);
-  const asideNumbers = new Set(starts.map((start) => sentenceNumbers[start]));
-  return indexes.filter((index) => !asideNumbers.has(sentenceNumbers[index]));
+  const starts = findStarts(text, RULES.waking_sentence);
+  const wakingNumbers = new Set(starts.map((start) => sentenceNumbers[start]));
+  return indexes.filter((index) => !wakingNumbers.has(sentenceNumbers[index]));
 }
 
-function sumWeights(cues: { weight: number }[]): number {
-  return cues.reduce((sum, cue) => sum + cue.weight, 0);
+export function sumWeights(rules: { weight: number }[]): number {
+  return rules.reduce((sum, rule) => sum + rule.weight, 0);
 }
 
 export function findNarration(text: IndexedText, isDreamReport: boolean): Narration {
@@ -72,6 +72,6 @@ export function findNarration(text: IndexedText, isDreamReport: boolean): Narrat
   return {
     score: isDreamReport ? Infinity : score,
     explicitIndexes: findExplicitIndexes(text.tokens, starts, ends),
-    inferredIndexes: removeAsides(text, listIndexes([start, end])),
+    inferredIndexes: removeWakingSentences(text, listIndexes([start, end])),
   };
 }

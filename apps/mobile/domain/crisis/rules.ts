@@ -1,11 +1,11 @@
 // The server's moderation/rules.py implements the same algorithm. Change both together.
 import ruleSet from "@stillmere/shared/crisisRules.json";
 import replyTemplates from "@stillmere/shared/replyTemplates.json";
-import { z } from "zod";
+import * as z from "zod";
 
-import { findSpans, type IndexedText, indexText, listIndexes } from "./crisisMatcher";
-import { findNarration } from "./crisisNarration";
-import { SENTENCE_END } from "./crisisTokens";
+import { findSpans, type IndexedText, indexText, listIndexes } from "./matcher";
+import { findNarration, sumWeights } from "./narration";
+import { SENTENCE_END } from "./tokens";
 
 const crisisCategorySchema = z.enum(["self_harm", "violence"]);
 
@@ -20,25 +20,25 @@ function findExcludedIndexes(text: IndexedText): number[] {
     .flatMap(listIndexes);
 }
 
-function matchesGroup(
+/** Returns the total weight of the rules that match outside `skippedIndexes`. */
+function scoreGroup(
   group: CrisisGroup,
   text: IndexedText,
   skippedIndexes: Set<number>,
-): boolean {
+): number {
   // A period also belongs to the adjacent sentence, so it is never skipped.
   const isSkipped = (index: number): boolean =>
     skippedIndexes.has(index) && text.tokens[index] !== SENTENCE_END;
   const matchingRules = group.rules.filter((rule) =>
     findSpans(text, rule.pattern).some((span) => !listIndexes(span).some(isSkipped)),
   );
-  if (matchingRules.length < group.minimum_matches) return false;
-  return group.unless === undefined || findSpans(text, group.unless).length === 0;
+  return sumWeights(matchingRules);
 }
 
 /**
- * Returns the category of the first group that matches `text`, or null. Dream narration
- * alone does not match. `isDreamReport` states that `text` is a dream journal entry;
- * without it, narration is inferred from `text`.
+ * Returns the category of the first group that reaches `minimum_score`, or null. Dream
+ * narration alone does not match. `isDreamReport` states that `text` is a dream journal
+ * entry; without it, narration is inferred from `text`.
  */
 export function detectCrisis(
   text: string,
@@ -60,9 +60,10 @@ export function detectCrisis(
     return score >= threshold ? excludedOrNarratedIndexes : excludedIndexes;
   }
 
-  const matchingGroup = ruleSet.groups.find((group) =>
-    matchesGroup(group, indexedText, selectSkippedIndexes(group.narration_threshold)),
-  );
+  const matchingGroup = ruleSet.groups.find((group) => {
+    const skippedIndexes = selectSkippedIndexes(group.narration_threshold);
+    return scoreGroup(group, indexedText, skippedIndexes) >= ruleSet.minimum_score;
+  });
   return matchingGroup ? crisisCategorySchema.parse(matchingGroup.category) : null;
 }
 
