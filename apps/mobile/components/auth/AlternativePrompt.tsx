@@ -16,7 +16,7 @@ export function AlternativePrompt({
 }: AlternativePromptProps): ReactNode {
   return (
     <View style={styles.prompt}>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" align="center">
         {question}
       </AppText>
       <TextLink {...linkProps} />

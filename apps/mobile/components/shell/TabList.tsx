@@ -3,12 +3,12 @@ import { useScrollToTop } from "expo-router";
 import { useBottomTabBarHeight } from "expo-router/js-tabs";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SCREEN_PADDING, SIZES, SPACING } from "../../constants/tokens";
+import { SCREEN_PADDING, SIZES, SPACING } from "../../constants/tokens";
 import type { PagedRows } from "../../hooks/useDatabaseQuery";
-import { Button } from "../ui/Button";
 import { EmptyState, type EmptyStateProps, LoadErrorState } from "../ui/EmptyState";
 import { SectionTitle } from "../ui/Section";
 import { SkeletonCards } from "../ui/Skeleton";
+import { CreateButton, type CreateButtonProps } from "./CreateButton";
 import { TabScrollView } from "./TabScrollView";
 
 interface TabListProps<Row> {
@@ -17,7 +17,7 @@ interface TabListProps<Row> {
   getSectionTitle: (row: Row) => string;
   renderRow: (row: Row) => ReactNode;
   emptyState: Omit<EmptyStateProps, "action">;
-  createAction: { label: string; onPress: () => void };
+  createAction: CreateButtonProps;
 }
 
 /** A tab's paged list, with its loading, error and empty states and a floating create button. */
@@ -68,11 +68,9 @@ export function TabList<Row extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: buttonBottom + SIZES.buttonHeight }}
       />
-      <Button
-        {...createAction}
-        icon="add"
-        style={[styles.createButton, { bottom: buttonBottom }]}
-      />
+      <View style={[styles.createButton, { bottom: buttonBottom }]}>
+        <CreateButton {...createAction} />
+      </View>
     </>
   );
 }
@@ -80,10 +78,5 @@ export function TabList<Row extends { id: string }>({
 const styles = StyleSheet.create({
   item: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
   sectionTitle: { marginTop: SPACING.xs, marginBottom: 10 },
-  createButton: {
-    position: "absolute",
-    right: SCREEN_PADDING,
-    maxWidth: "85%",
-    borderRadius: RADIUS.pill,
-  },
+  createButton: { position: "absolute", right: SCREEN_PADDING },
 });

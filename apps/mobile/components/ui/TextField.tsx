@@ -150,6 +150,11 @@ const useStyles = createStylesHook((colors) => ({
     lineHeight: TYPOGRAPHY.body.lineHeight,
     textAlignVertical: "top",
   },
-  footer: { flexDirection: "row", gap: SPACING.md },
-  message: { flex: 1 },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
 }));
