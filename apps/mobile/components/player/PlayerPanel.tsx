@@ -8,7 +8,7 @@ import { useAvailability } from "../../hooks/useCatalogue";
 import { usePlanStatus } from "../../hooks/useEntitlement";
 import { useOpenPaywall } from "../../hooks/usePaywall";
 import { usePlayback, usePlaybackControls } from "../../hooks/usePlayback";
-import { ConnectionNotice } from "../shell/ConnectionNotice";
+import { useIsTokenRejected } from "../../hooks/useSession";
 import { Button } from "../ui/Button";
 import { PlayerControls } from "./PlayerControls";
 import { PlayerNotice } from "./PlayerNotice";
@@ -32,10 +32,17 @@ export function PlayerPanel({ meditation }: PlayerPanelProps): ReactNode {
   const controls = usePlaybackControls();
   const availability = useAvailability(meditation);
   const isPlanUnconfirmed = usePlanStatus() === "unconfirmed";
+  const isTokenRejected = useIsTokenRejected();
   const currentPlayback = usePlayback();
   const playback =
     currentPlayback?.meditation.id === meditation.id ? currentPlayback : null;
   const handlePlay = (): void => controls.play(meditation);
+
+  function handleSignIn(): void {
+    // Clears the failure, so that the user returns to the controls.
+    controls.stop();
+    router.push("/reauthenticate");
+  }
 
   if (isInProgress(playback?.phase) || (!playback && availability === "playable")) {
     return <PlayerControls meditation={meditation} playback={playback} />;
@@ -97,8 +104,11 @@ export function PlayerPanel({ meditation }: PlayerPanelProps): ReactNode {
         playback?.errorMessage ?? "If it happens again, remove the download first."
       }
     >
-      <ConnectionNotice offlineMessage="Offline. Your other downloads still play." />
-      <Button label="Try again" variant="moonlight" onPress={handlePlay} />
+      {isTokenRejected ? (
+        <Button label="Sign in" variant="moonlight" onPress={handleSignIn} />
+      ) : (
+        <Button label="Try again" variant="moonlight" onPress={handlePlay} />
+      )}
     </PlayerNotice>
   );
 }

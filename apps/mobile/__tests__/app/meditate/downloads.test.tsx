@@ -45,7 +45,11 @@ describe("the Downloads screen", () => {
 });
 
 describe("the Player", () => {
-  beforeEach(() => renderApp({ route: "/meditate" }));
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp({ route: "/meditate" });
+  });
 
   it("shows the progress of the download", async () => {
     server.respondOnce("GET /media/file", createPendingResponse);
@@ -93,6 +97,15 @@ describe("the Player", () => {
     await pressControl("Try again");
 
     expect(phone.audioOutput.state.track.uri).toContain("rain-on-the-lake.v2.audio");
+  });
+
+  it("leads to sign-in when the token has expired", async () => {
+    server.auth.expireTokens();
+    await pressControl(/^Rain on the Lake/);
+
+    await pressControl("Sign in");
+
+    expect(app.getPathname()).toBe("/reauthenticate");
   });
 
   it("warns that removing the download stops the playback", async () => {
