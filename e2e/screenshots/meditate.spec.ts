@@ -26,8 +26,7 @@ test("library and player", async ({ page }) => {
   await clickButton(page, "Pause");
   await seekAudio(page, 12);
   await captureScreen(page, "meditate-player-guided");
-  await seekAudio(page, 299);
-  await clickButton(page, "Play");
+  await seekAudio(page, 300);
   await expect(page.getByText("Session complete")).toBeVisible();
   await captureScreen(page, "meditate-player-finished");
 
@@ -71,8 +70,6 @@ test("downloading and offline", async ({ page, context }) => {
   await captureScreen(page, "meditate-library-offline");
   await getMeditationCard(page, "Leaving the Day").click();
   await captureScreen(page, "meditate-player-offline");
-  await clickButton(page, "See downloads");
-  await captureScreen(page, "meditate-downloads-empty");
 });
 
 test("no catalogue", async ({ page, context }) => {
@@ -83,10 +80,44 @@ test("no catalogue", async ({ page, context }) => {
   await captureScreen(page, "meditate-library-loading");
   await (await catalogueRoute.promise).abort();
   await captureScreen(page, "meditate-library-error");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await clickButton(page, /^Downloads/);
+  await captureScreen(page, "meditate-downloads-empty");
+  await clickButton(page, "Back");
+  await openLibrary(page);
   await context.setOffline(true);
   await captureScreen(page, "meditate-library-uncached");
   await page.getByRole("tab", { name: "Home" }).click();
   await captureScreen(page, "meditate-suggestion-offline");
+});
+
+test("long title and expired sign-in", async ({ page }) => {
+  const title = "Letting Go of Unfinished Conversations Before the Day Begins";
+  await page.route("**/media/catalogue", async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.meditations[0].title = title;
+    await route.fulfill({ response, json });
+  });
+  await openHome(page);
+  await openLibrary(page);
+  await getMeditationCard(page, title).click();
+  await expectAudioToAdvance(page);
+  await captureScreen(page, "meditate-player-long-title");
+  await clickButton(page, /^Remove download/);
+  await captureScreen(page, "meditate-player-removal");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Minimise");
+  await captureScreen(page, "meditate-library-long-title");
+
+  await page.route(AUDIO_REQUESTS, (route) =>
+    route.continue({
+      headers: { ...route.request().headers(), authorization: "Bearer expired" },
+    }),
+  );
+  await getMeditationCard(page, "Three-Minute Reset").click();
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  await captureScreen(page, "meditate-player-expired");
 });
 
 test("offer and unknown link", async ({ page }) => {

@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { clickButton } from "./clickButton";
 
 export const AUDIO_REQUESTS = /media\/file\?path=audio/;
 
@@ -16,13 +15,8 @@ export async function observeAudio(page) {
 
 export function readAudioState(page) {
   return page.evaluate(() => {
-    const {
-      currentTime = 0,
-      paused = true,
-      volume,
-      duration,
-    } = globalThis.currentAudio ?? {};
-    return { currentTime, paused, volume, duration };
+    const { currentTime = 0, paused = true, loop } = globalThis.currentAudio ?? {};
+    return { currentTime, paused, loop };
   });
 }
 
