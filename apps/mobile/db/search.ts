@@ -1,11 +1,10 @@
 import { parseISO } from "date-fns/parseISO";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { SearchIndex } from "../adapters/searchIndex";
+import type { ConversationMessage } from "../domain/companion/conversation";
 import type { SearchPhrase } from "../domain/search/searchQuery";
 import type { Database } from "./database";
 import { IS_CURRENT_INTERPRETATION } from "./interpretations";
-import { conversations, messages } from "./schema/conversations";
-import { dreams, interpretations } from "./schema/dreams";
 import { getDreamBodySql, SEARCH_RESULT_LIMIT, SEARCH_SOURCES } from "./searchSources";
 
 export interface SearchResult {
@@ -15,60 +14,13 @@ export interface SearchResult {
   parentId: string;
   title: string;
   text: string;
-  isMarkdown?: boolean;
+  /** Null unless the result is a message. */
+  role: ConversationMessage["role"] | null;
   /** The time of a message, or the local start of a dream's day. */
   date: Date;
 }
 
-type SearchRow = Omit<SearchResult, "kind" | "date"> & { date: string };
-
-const DREAM_COLUMNS = {
-  parentId: dreams.id,
-  title: dreams.title,
-  date: dreams.dreamDate,
-};
-
-function listMessageRows(db: Database, isMatch: SQL): SearchRow[] {
-  return db
-    .select({
-      id: messages.id,
-      parentId: conversations.id,
-      title: conversations.title,
-      text: messages.text,
-      isMarkdown: eq(messages.role, "assistant").mapWith(Boolean),
-      date: messages.createdAt,
-    })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(isMatch)
-    .all();
-}
-
-function listDreamRows(db: Database, isMatch: SQL): SearchRow[] {
-  const text = sql.raw(getDreamBodySql("dreams")).mapWith(String);
-  return db
-    .select({ ...DREAM_COLUMNS, id: dreams.id, text })
-    .from(dreams)
-    .where(isMatch)
-    .all();
-}
-
-function listInterpretationRows(db: Database, isMatch: SQL): SearchRow[] {
-  const { table, getTextSql } = SEARCH_SOURCES.interpretation;
-  const text = sql.raw(getTextSql(table)).mapWith(String);
-  return db
-    .select({ ...DREAM_COLUMNS, id: interpretations.id, text })
-    .from(interpretations)
-    .innerJoin(dreams, eq(dreams.id, interpretations.dreamId))
-    .where(and(isMatch, IS_CURRENT_INTERPRETATION))
-    .all();
-}
-
-const ROW_READERS = [
-  { kind: "message", listRows: listMessageRows },
-  { kind: "dream", listRows: listDreamRows },
-  { kind: "interpretation", listRows: listInterpretationRows },
-] as const;
+type SearchRow = Omit<SearchResult, "date"> & { date: string };
 
 /** Returns the newest entries that contain every phrase. */
 export function searchEntries(
@@ -77,15 +29,25 @@ export function searchEntries(
   phrases: SearchPhrase[],
 ): SearchResult[] {
   if (phrases.length === 0) return [];
-  const results = ROW_READERS.flatMap(({ kind, listRows }) => {
-    const isMatch = index.createMatchCondition(db, SEARCH_SOURCES[kind], phrases);
-    return listRows(db, isMatch).map((row) => ({
-      ...row,
-      kind,
-      date: parseISO(row.date),
-    }));
-  });
-  return results
+  const { message, dream, interpretation } = SEARCH_SOURCES;
+  const rows = db.all<SearchRow>(sql`
+    SELECT 'message' AS kind, messages.id AS id, conversations.id AS parentId, title,
+      messages.created_at AS date, role, text
+    FROM messages JOIN conversations ON conversations.id = conversation_id
+    WHERE ${index.createMatchCondition(db, message, phrases)}
+    UNION ALL
+    SELECT 'dream', id, id, title, dream_date, NULL, ${sql.raw(getDreamBodySql("dreams"))}
+    FROM dreams
+    WHERE ${index.createMatchCondition(db, dream, phrases)}
+    UNION ALL
+    SELECT 'interpretation', interpretations.id, dreams.id, title, dream_date, NULL,
+      ${sql.raw(interpretation.getTextSql("interpretations"))}
+    FROM interpretations JOIN dreams ON dreams.id = dream_id
+    WHERE ${index.createMatchCondition(db, interpretation, phrases)}
+      AND ${IS_CURRENT_INTERPRETATION}`);
+
+  return rows
+    .map((row) => ({ ...row, date: parseISO(row.date) }))
     .sort((first, second) => second.date.getTime() - first.date.getTime())
     .slice(0, SEARCH_RESULT_LIMIT);
 }

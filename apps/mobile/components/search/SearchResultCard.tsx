@@ -38,7 +38,8 @@ export function SearchResultCard({ result, phrases }: SearchResultCardProps): Re
   const { label, icon } = RESULT_KINDS[result.kind];
   const dateStyle = isThisYear(result.date) ? "dayMonth" : "dayMonthYear";
   const subtitle = `${label} · ${formatDate(result.date, dateStyle, locale)}`;
-  const plainText = result.isMarkdown ? convertToPlainText(result.text) : result.text;
+  const plainText =
+    result.role === "assistant" ? convertToPlainText(result.text) : result.text;
   const excerpt = createExcerpt(plainText, phrases);
   const route =
     result.kind === "message"
