@@ -17,7 +17,7 @@ import {
   useDownloads,
 } from "../hooks/useDownloads";
 
-export default function DownloadsRoute(): ReactNode {
+export default function DownloadsScreen(): ReactNode {
   const router = useRouter();
   const { downloads, totalBytes } = useDownloads();
   const availableDownloads = useAvailableDownloads();

@@ -9,7 +9,7 @@ import { Screen } from "../../components/ui/Screen";
 import { useCatalogue } from "../../hooks/useCatalogue";
 import { useFavoriteIds } from "../../hooks/useFavorites";
 
-export default function MeditateRoute(): ReactNode {
+export default function MeditateScreen(): ReactNode {
   const router = useRouter();
   const [category, setCategory] = useState<MeditationCategory | null>(null);
   const [showsOnlyFavorites, setShowsOnlyFavorites] = useState(false);

@@ -5,7 +5,7 @@ import { Player } from "../../components/player/Player";
 import { DarkScheme } from "../../components/ui/DarkScheme";
 import { useMeditation } from "../../hooks/useCatalogue";
 
-export default function PlayerRoute(): ReactNode {
+export default function PlayerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const meditation = useMeditation(id);
   return (

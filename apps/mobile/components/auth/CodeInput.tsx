@@ -4,7 +4,7 @@ import { RADIUS, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
 import { CODE_LENGTH, parseCodeInput } from "../../domain/auth/verificationCode";
 import { AppText } from "../ui/AppText";
-import { AppTextInput } from "../ui/TextField";
+import { AppTextInput } from "../ui/AppTextInput";
 
 interface CodeInputProps {
   code: string;

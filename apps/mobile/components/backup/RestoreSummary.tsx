@@ -1,7 +1,6 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
-import { useDependencies } from "../../context/RuntimeContext";
 import {
   BACKUP_TABLE_NAMES,
   type MergeCounts,
@@ -10,6 +9,7 @@ import {
   TABLE_LABELS,
 } from "../../domain/backup/backup";
 import { formatCount } from "../../domain/text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
@@ -29,7 +29,6 @@ interface RestoreSummaryProps {
 }
 
 export function RestoreSummary({ result }: RestoreSummaryProps): ReactNode {
-  const { accessibility } = useDependencies();
   const unchangedCount = sumMergeCounts(result, "unchangedCount");
   const orphanCount = sumMergeCounts(result, "orphanCount");
   const rows = BACKUP_TABLE_NAMES.map((name) => ({
@@ -38,7 +37,7 @@ export function RestoreSummary({ result }: RestoreSummaryProps): ReactNode {
   })).filter(({ changes }) => changes !== "");
   const title = rows.length === 0 ? "Nothing new to add" : "Your writing is back";
 
-  useEffect(() => accessibility.announce(title), [accessibility, title]);
+  useAnnouncement(title);
 
   const orphanNotice = orphanCount > 0 && (
     <Banner

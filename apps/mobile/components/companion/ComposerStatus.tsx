@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { countCharacters, formatCount } from "../../domain/text";
 import { useRemainingQuota } from "../../hooks/useQuota";
 import { AppText } from "../ui/AppText";
-import { CharacterCounter } from "../ui/TextField";
+import { CharacterCounter } from "../ui/CharacterCounter";
 
 const COUNTER_THRESHOLD = 0.9 * userMessageTextMax;
 const LOW_QUOTA_THRESHOLD = 3;

@@ -11,9 +11,9 @@ import {
   useMessageDraftAutosave,
 } from "../../hooks/useMessageDraft";
 import { useScaledWindow } from "../../hooks/useScaledWindow";
+import { AppTextInput } from "../ui/AppTextInput";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
-import { AppTextInput } from "../ui/TextField";
 import { ComposerStatus } from "./ComposerStatus";
 import { MOOD_ICONS, MoodPicker } from "./MoodPicker";
 

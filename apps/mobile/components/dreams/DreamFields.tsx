@@ -44,7 +44,7 @@ export function DreamFields({
         name="title"
         label="Title"
         placeholder="Optional"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <WakeEmotionField control={control} />
       <ListGroup>

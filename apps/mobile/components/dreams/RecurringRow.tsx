@@ -2,13 +2,12 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/tokens";
-import { useColors } from "../../context/PaletteContext";
 import type { DreamForm } from "../../hooks/useDreamEditor";
 import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "../ui/AppText";
-import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { PressableScale } from "../ui/PressableScale";
+import { SelectionIndicator } from "../ui/SelectionIndicator";
 
 const LABEL = "It keeps coming back";
 
@@ -17,7 +16,6 @@ interface RecurringRowProps {
 }
 
 export function RecurringRow({ control }: RecurringRowProps): ReactNode {
-  const colors = useColors();
   const showsIcon = useHasWidthForDecoration();
   const { value: isChecked, onChange } = useController({
     control,
@@ -35,11 +33,7 @@ export function RecurringRow({ control }: RecurringRowProps): ReactNode {
       <AppText variant="bodyMedium" style={styles.label}>
         {LABEL}
       </AppText>
-      <Icon
-        name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-        color={isChecked ? colors.primary : colors.outline}
-        size={28}
-      />
+      <SelectionIndicator isSelected={isChecked} />
     </PressableScale>
   );
 }

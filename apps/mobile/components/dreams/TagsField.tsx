@@ -26,7 +26,7 @@ export function TagsField({ control }: TagsFieldProps): ReactNode {
         label="Tags"
         placeholder="house, water"
         autoCapitalize="none"
-        returnKeyType="done"
+        enterKeyHint="done"
         value={value}
         onChangeText={onChange}
         error={fieldState.error?.message}

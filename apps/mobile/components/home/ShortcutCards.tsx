@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/tokens";
+import { NEW_CONVERSATION_ID } from "../../domain/companion/conversation";
 import { useLatestConversation } from "../../hooks/useConversations";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
@@ -41,7 +42,9 @@ function ConversationShortcut(): ReactNode {
       icon="chatbubble-ellipses"
       title={conversation ? "Continue conversation" : "Start a conversation"}
       caption={conversation?.title ?? "What's on your mind?"}
-      onPress={() => router.navigate(`/conversation/${conversation?.id ?? "new"}`)}
+      onPress={() =>
+        router.navigate(`/conversation/${conversation?.id ?? NEW_CONVERSATION_ID}`)
+      }
     />
   );
 }

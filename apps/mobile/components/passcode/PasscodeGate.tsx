@@ -7,8 +7,8 @@ import {
   useIsLocked,
   useUnlockApp,
 } from "../../hooks/usePasscode";
-import { ScreenOverlay } from "../support/ScreenOverlay";
 import { NightScene } from "../ui/NightScene";
+import { ScreenOverlay } from "../ui/ScreenOverlay";
 import { PasscodeVerification } from "./PasscodeVerification";
 
 interface PasscodeGateProps {

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../constants/tokens";
 import { useDependencies } from "../../context/RuntimeContext";
 import { PASSCODE_LENGTH } from "../../domain/passcode/passcode";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "../ui/AppText";
 import { InlineError } from "../ui/InlineError";
 import { NavigationBar } from "../ui/NavigationBar";
@@ -30,10 +31,10 @@ export function PasscodePrompt({
   onBack,
   links,
 }: PasscodePromptProps): ReactNode {
-  const { accessibility, haptics } = useDependencies();
+  const { haptics } = useDependencies();
   const [digits, setDigits] = useState("");
 
-  useEffect(() => accessibility.announce(title), [accessibility, title]);
+  useAnnouncement(title);
 
   function handlePressDigit(digit: string): void {
     haptics.playSelection();

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useDisablePasscode } from "../../hooks/usePasscode";
-import { ScreenOverlay } from "../support/ScreenOverlay";
+import { ScreenOverlay } from "../ui/ScreenOverlay";
 import { PasscodeCreation } from "./PasscodeCreation";
 import { PasscodeOverview } from "./PasscodeOverview";
 import { PasscodeVerification } from "./PasscodeVerification";

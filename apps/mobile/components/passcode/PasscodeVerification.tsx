@@ -7,7 +7,7 @@ import {
   useVerifyPasscode,
 } from "../../hooks/usePasscode";
 import { PasswordConfirmation } from "../auth/PasswordConfirmation";
-import { ScreenOverlay } from "../support/ScreenOverlay";
+import { ScreenOverlay } from "../ui/ScreenOverlay";
 import { TextLink } from "../ui/TextLink";
 import { PasscodePrompt } from "./PasscodePrompt";
 

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from "react";
-import { useDependencies } from "../../context/RuntimeContext";
+import type { ReactNode } from "react";
 import { hasErrorCode } from "../../domain/requestError";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { useCheckout } from "../../hooks/usePaywall";
 import type { CheckoutOutcome } from "../../services/billing/purchases";
 import { Banner } from "../ui/Banner";
@@ -32,12 +32,8 @@ function describeResult({
 }
 
 export function CheckoutResult({ checkout }: CheckoutResultProps): ReactNode {
-  const { accessibility } = useDependencies();
   const message = describeResult(checkout);
-
-  useEffect(() => {
-    if (message !== null) accessibility.announce(message);
-  }, [accessibility, message]);
+  useAnnouncement(message);
 
   if (message === null) return null;
   return checkout.isError ? (

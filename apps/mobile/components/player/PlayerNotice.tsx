@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ARTWORK_COLORS } from "../../constants/palettes";
 import { RADIUS, SPACING } from "../../constants/tokens";
-import { useDependencies } from "../../context/RuntimeContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { FadeIn } from "../ui/FadeIn";
 import type { IconName } from "../ui/Icon";
 import { InfoRow } from "../ui/InfoRow";
@@ -24,10 +24,7 @@ export function PlayerNotice({
   isAnnounced = false,
   children,
 }: PlayerNoticeProps): ReactNode {
-  const { accessibility } = useDependencies();
-  useEffect(() => {
-    if (isAnnounced) accessibility.announce(`${title}. ${message}`);
-  }, [accessibility, isAnnounced, title, message]);
+  useAnnouncement(isAnnounced ? `${title}. ${message}` : null);
 
   return (
     <FadeIn style={styles.notice}>

@@ -6,7 +6,7 @@ import { PaletteContext, useColors } from "../../context/PaletteContext";
 import { PALETTE_NAMES, type PaletteName } from "../../domain/appearance";
 import { AppText } from "../ui/AppText";
 import { PressableCard } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { SelectionIndicator } from "../ui/SelectionIndicator";
 import { PALETTE_LABELS } from "./appearanceLabels";
 import { PalettePreview } from "./PalettePreview";
 
@@ -50,11 +50,7 @@ export function PalettePicker({ onSelect }: PalettePickerProps): ReactNode {
               >
                 {PALETTE_LABELS[name]}
               </AppText>
-              <Icon
-                name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-                color={isSelected ? colors.primary : colors.outline}
-                size={24}
-              />
+              <SelectionIndicator isSelected={isSelected} />
             </View>
           </PressableCard>
         );

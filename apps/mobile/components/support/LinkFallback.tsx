@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RADIUS, SPACING } from "../../constants/tokens";
 import { createStylesHook } from "../../context/PaletteContext";
-import { useDependencies } from "../../context/RuntimeContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "../ui/AppText";
 
 // iOS also reports a failure when the user cancels its call prompt, so these name no cause.
@@ -19,13 +19,8 @@ interface LinkFallbackProps {
 /** Shows a phone number or web address as selectable text after its link failed to open. */
 export function LinkFallback({ kind, address }: LinkFallbackProps): ReactNode {
   const styles = useStyles();
-  const { accessibility } = useDependencies();
   const instruction = INSTRUCTIONS[kind];
-
-  useEffect(
-    () => accessibility.announce(`${instruction} ${address}`),
-    [accessibility, address, instruction],
-  );
+  useAnnouncement(`${instruction} ${address}`);
 
   return (
     <View style={styles.fallback}>

@@ -18,7 +18,7 @@ interface PlanSectionProps {
 
 export function PlanSection({ kind, entries }: PlanSectionProps): ReactNode {
   const router = useRouter();
-  const hasWidthForIcon = useHasWidthForDecoration();
+  const showsIcon = useHasWidthForDecoration();
   const { icon, tone, title, prompt, addLabel } = PLAN_SECTIONS[kind];
 
   function openEditor(params: { kind: PlanEntryKind; id?: string }): void {
@@ -28,7 +28,7 @@ export function PlanSection({ kind, entries }: PlanSectionProps): ReactNode {
   return (
     <ListGroup>
       <View style={styles.header}>
-        {hasWidthForIcon && <IconTile icon={icon} tone={tone} />}
+        {showsIcon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.headerText}>
           <AppText role="heading" variant="heading">
             {title}

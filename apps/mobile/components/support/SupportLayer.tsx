@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSupportSheetState } from "../../hooks/useOverlays";
+import { ScreenOverlay } from "../ui/ScreenOverlay";
 import { BreathingExercise } from "./BreathingExercise";
 import { RegionPicker } from "./RegionPicker";
-import { ScreenOverlay } from "./ScreenOverlay";
 import { SupportSheet } from "./SupportSheet";
 
 interface SupportLayerProps {

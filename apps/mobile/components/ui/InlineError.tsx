@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColors } from "../../context/PaletteContext";
-import { useDependencies } from "../../context/RuntimeContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
@@ -11,9 +11,8 @@ interface InlineErrorProps {
 
 export function InlineError({ message }: InlineErrorProps): ReactNode {
   const colors = useColors();
-  const { accessibility } = useDependencies();
   const { fontScale } = useWindowDimensions();
-  useEffect(() => accessibility.announce(message), [accessibility, message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.error}>

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RADIUS, SIZES, SPACING } from "../../constants/tokens";
 import { createStylesHook, useColors } from "../../context/PaletteContext";
+import { AppTextInput } from "./AppTextInput";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { AppTextInput } from "./TextField";
 
 const QUERY_MAX_LENGTH = 100;
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RADIUS, SPACING } from "../../constants/tokens";
-import { createStylesHook, useColors } from "../../context/PaletteContext";
+import { SPACING } from "../../constants/tokens";
+import { createStylesHook } from "../../context/PaletteContext";
 import { useDependencies } from "../../context/RuntimeContext";
 import { useHasWidthForDecoration } from "../../hooks/useScaledWindow";
 import { AppText } from "./AppText";
 import { Badge } from "./Badge";
 import { PressableCard } from "./Card";
-import { Icon } from "./Icon";
+import { SelectionIndicator } from "./SelectionIndicator";
 
 /** Keeps "understanding" on one line of a 320-point window. */
 const TITLE_MAX_FONT_SCALE = 1.8;
@@ -33,7 +33,6 @@ export function SelectableCard({
   leading,
   badgeLabel,
 }: SelectableCardProps): ReactNode {
-  const colors = useColors();
   const styles = useStyles();
   const { haptics } = useDependencies();
   const showsLeading = useHasWidthForDecoration();
@@ -69,9 +68,7 @@ export function SelectableCard({
           </AppText>
         )}
       </View>
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        {isSelected && <Icon name="checkmark" color={colors.onPrimary} size={16} />}
-      </View>
+      <SelectionIndicator isSelected={isSelected} />
     </PressableCard>
   );
 }
@@ -92,14 +89,4 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.sm,
   },
   title: { flexShrink: 1 },
-  indicator: {
-    width: 24,
-    height: 24,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
-  selectedIndicator: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

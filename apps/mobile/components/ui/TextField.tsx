@@ -1,38 +1,11 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
-import { TextInput, View } from "react-native";
-import {
-  FONTS,
-  MAX_FONT_SIZE,
-  RADIUS,
-  SPACING,
-  TYPOGRAPHY,
-} from "../../constants/tokens";
-import {
-  createStylesHook,
-  useColors,
-  useIsDarkScheme,
-} from "../../context/PaletteContext";
-import { countCharacters } from "../../domain/text";
+import { type TextInput, View } from "react-native";
+import { RADIUS, SPACING, TYPOGRAPHY } from "../../constants/tokens";
+import { createStylesHook, useColors } from "../../context/PaletteContext";
 import { AppText } from "./AppText";
+import { AppTextInput } from "./AppTextInput";
+import { CharacterCounter } from "./CharacterCounter";
 import { InlineError } from "./InlineError";
-
-type AppTextInputProps = ComponentProps<typeof TextInput> & { "aria-label": string };
-
-/** A text input with the app's font and colours, and no frame. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
-  const colors = useColors();
-  return (
-    <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SIZE / TYPOGRAPHY.body.fontSize}
-      placeholderTextColor={colors.textMuted}
-      selectionColor={`${colors.primary}80`}
-      cursorColor={colors.primary}
-      keyboardAppearance={useIsDarkScheme() ? "dark" : "light"}
-      style={[useStyles().input, style]}
-      {...inputProps}
-    />
-  );
-}
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -107,28 +80,7 @@ export function TextField({
   );
 }
 
-interface CharacterCounterProps {
-  text: string;
-  limit: number;
-}
-
-export function CharacterCounter({ text, limit }: CharacterCounterProps): ReactNode {
-  const count = countCharacters(text);
-  return (
-    <AppText variant="caption" color={count > limit ? "danger" : "textMuted"}>
-      {count.toLocaleString()} / {limit.toLocaleString()}
-    </AppText>
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
-  input: {
-    color: colors.text,
-    fontFamily: FONTS.regular,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
   field: { gap: SPACING.sm },
   frame: {
     flexDirection: "row",
