@@ -12,6 +12,8 @@ export interface SearchIndex {
   prepare(db: Database): void;
   /** Selects the rows of `source` that contain every phrase, or the newest `SEARCH_RESULT_LIMIT`. */
   createMatchCondition(db: Database, source: SearchSource, phrases: SearchPhrase[]): SQL;
+  /** Runs `deleteAllRows`, which must empty `source`, inside the caller's transaction. */
+  clearSource(db: Database, source: SearchSource, deleteAllRows: () => void): void;
 }
 
 // An index entry's rowid holds the row's time above the row's own rowid. FTS5 returns rowid
@@ -33,6 +35,16 @@ export const fullTextSearchIndex: SearchIndex = {
     return sql`${sql.identifier(table)}.rowid IN (
       SELECT rowid & ${ROWID_MASK} FROM ${index} WHERE ${index} MATCH ${query}
       ORDER BY rowid DESC LIMIT ${SEARCH_RESULT_LIMIT})`;
+  },
+
+  // "secure-delete" rewrites an index page for each word of each row. "delete-all" erases every
+  // page at once.
+  clearSource(db, { table }, deleteAllRows) {
+    const index = sql.identifier(`${table}_search`);
+    db.run(sql`INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 0)`);
+    deleteAllRows();
+    db.run(sql`INSERT INTO ${index} (${index}) VALUES ('delete-all')`);
+    db.run(sql`INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`);
   },
 };
 

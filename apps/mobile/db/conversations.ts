@@ -1,7 +1,9 @@
 import { and, desc, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import type { SearchIndex } from "../adapters/searchIndex";
 import type { Conversation, ConversationPreview } from "../domain/companion/conversation";
 import type { Database } from "./database";
 import { conversations, messages } from "./schema/conversations";
+import { SEARCH_SOURCES } from "./searchSources";
 
 const NEWEST_FIRST = [desc(conversations.updatedAt), desc(conversations.id)];
 
@@ -70,6 +72,6 @@ export function deleteConversation(db: Database, conversationId: string): void {
   db.delete(conversations).where(eq(conversations.id, conversationId)).run();
 }
 
-export function deleteAllConversations(db: Database): void {
-  db.delete(conversations).run();
+export function deleteAllConversations(db: Database, index: SearchIndex): void {
+  index.clearSource(db, SEARCH_SOURCES.message, () => db.delete(conversations).run());
 }

@@ -75,7 +75,7 @@ function upsertRows(db: Database, table: EntityTable, rows: Row[]): number {
   const getIncomingValue = (column: SQLiteColumn): SQL =>
     sql`excluded.${sql.identifier(column.name)}`;
   // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
-  const source = sql`SELECT ${values} FROM json_each(${JSON.stringify(rows)}) WHERE true`;
+  const source = sql`SELECT ${values} FROM jsonb_each(${JSON.stringify(rows)}) WHERE true`;
 
   return db
     .insert(table)

@@ -2,6 +2,7 @@ import {
   and,
   between,
   type Column,
+  count,
   countDistinct,
   eq,
   isNotNull,
@@ -38,13 +39,15 @@ export function listListeningSamples(db: Database, range: TimeRange): Sample[] {
     .map(({ startedAt, value }) => ({ time: new Date(startedAt), value }));
 }
 
+/** Returns the number of dreams on each day that has any. */
 export function listDreamSamples(db: Database, range: TimeRange): Sample[] {
   return db
-    .select({ dreamDate: dreams.dreamDate })
+    .select({ dreamDate: dreams.dreamDate, value: count() })
     .from(dreams)
     .where(isDreamInRange(range))
+    .groupBy(dreams.dreamDate)
     .all()
-    .map(({ dreamDate }) => ({ time: parseCalendarDate(dreamDate), value: 1 }));
+    .map(({ dreamDate, value }) => ({ time: parseCalendarDate(dreamDate), value }));
 }
 
 /** Counts the conversations in which the user wrote during `range`. */

@@ -1,20 +1,31 @@
 import { eq, sql } from "drizzle-orm";
 import fc from "fast-check";
 import { fullTextSearchIndex } from "../../adapters/searchIndex";
+import { deleteAllConversations, deleteConversation } from "../../db/conversations";
 import { searchEntries } from "../../db/search";
 import { TABLES } from "../../db/tables";
 import { browserSearchIndex } from "../../dev/browser/searchIndex";
 import { parseSearchQuery } from "../../domain/search/searchQuery";
+import { storeConversation } from "../support/conversations";
 import { createSampleAccount } from "../support/sampleAccount";
 
+let account;
 let db;
 
 beforeEach(async () => {
-  ({ db } = await createSampleAccount());
+  account = await createSampleAccount();
+  ({ db } = account);
 });
 
 function findTitles(query, index = fullTextSearchIndex) {
   return searchEntries(db, index, parseSearchQuery(query)).map((result) => result.title);
+}
+
+function readIndexBytes() {
+  return db
+    .values(sql`SELECT block FROM messages_search_data`)
+    .map(String)
+    .join();
 }
 
 function rewriteOrchardDream(description) {
@@ -103,16 +114,26 @@ describe("the FTS5 index", () => {
   });
 
   it("keeps no word of a deleted conversation in its storage", () => {
-    const readIndexBytes = () =>
-      db
-        .values(sql`SELECT block FROM messages_search_data`)
-        .map(String)
-        .join();
     expect(readIndexBytes()).toContain("reezing");
 
     db.delete(TABLES.conversations).run();
 
     expect(readIndexBytes()).not.toContain("reezing");
+  });
+
+  it("keeps no word in its storage after all conversations are deleted", () => {
+    deleteAllConversations(db, fullTextSearchIndex);
+
+    expect(readIndexBytes()).not.toContain("reezing");
+  });
+
+  it("still erases a conversation's words after all conversations were deleted", () => {
+    deleteAllConversations(db, fullTextSearchIndex);
+    const { id } = storeConversation(account, ["zeppelin"]);
+
+    deleteConversation(db, id);
+
+    expect(readIndexBytes()).not.toContain("eppelin");
   });
 
   it("is rebuilt after a migration drops its triggers", () => {

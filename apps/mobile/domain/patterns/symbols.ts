@@ -17,14 +17,23 @@ export interface RecurringSymbol extends SymbolOccurrence {
   dreamCount: number;
 }
 
+/** Names repeat across dreams, and normalizing one costs more than reading its row. */
+type SymbolCache = Map<string, Pick<SymbolOccurrence, "key" | "label">>;
+
 /** Returns each of the dream's symbols once, also when a tag repeats it. */
-function listOccurrences({ id, symbolNames }: DreamSymbols): SymbolOccurrence[] {
+function listOccurrences(
+  { id, symbolNames }: DreamSymbols,
+  cache: SymbolCache,
+): SymbolOccurrence[] {
   return symbolNames
-    .map((name, symbolIndex) => ({
-      key: getSymbolKey(name),
-      label: formatSymbolLabel(name),
-      reference: { dreamId: id, symbolIndex },
-    }))
+    .map((name, symbolIndex) => {
+      const { key, label } = cache.get(name) ?? {
+        key: getSymbolKey(name),
+        label: formatSymbolLabel(name),
+      };
+      cache.set(name, { key, label });
+      return { key, label, reference: { dreamId: id, symbolIndex } };
+    })
     .filter(
       ({ key }, index, all) => all.findIndex((other) => other.key === key) === index,
     );
@@ -33,7 +42,8 @@ function listOccurrences({ id, symbolNames }: DreamSymbols): SymbolOccurrence[] 
 /** Returns the most frequent symbol first. Its shortest spelling is its label: "Door", not "Doors". */
 export function findRecurringSymbols(dreams: DreamSymbols[]): RecurringSymbol[] {
   const symbolsByKey = new Map<string, RecurringSymbol>();
-  for (const occurrence of dreams.flatMap(listOccurrences)) {
+  const cache: SymbolCache = new Map();
+  for (const occurrence of dreams.flatMap((dream) => listOccurrences(dream, cache))) {
     const symbol = symbolsByKey.get(occurrence.key) ?? { ...occurrence, dreamCount: 0 };
     const shortest = occurrence.label.length < symbol.label.length ? occurrence : symbol;
     symbolsByKey.set(symbol.key, { ...shortest, dreamCount: symbol.dreamCount + 1 });
@@ -54,15 +64,15 @@ export function findSharedSymbols(
   dream: DreamSymbols,
   otherDreams: DreamSymbols[],
 ): SharedSymbols {
-  const ownSymbols = listOccurrences(dream);
-  const distinctNames = new Set(otherDreams.flatMap(({ symbolNames }) => symbolNames));
-  const keysByName = new Map(
-    [...distinctNames].map((name) => [name, getSymbolKey(name)]),
-  );
+  const cache: SymbolCache = new Map();
+  const ownSymbols = listOccurrences(dream, cache);
   const matches = otherDreams
-    .map(({ id, symbolNames }) => {
-      const keys = symbolNames.map((name) => keysByName.get(name));
-      return { id, symbols: ownSymbols.filter(({ key }) => keys.includes(key)) };
+    .map((other) => {
+      const keys = listOccurrences(other, cache).map(({ key }) => key);
+      return {
+        id: other.id,
+        symbols: ownSymbols.filter(({ key }) => keys.includes(key)),
+      };
     })
     .filter(({ symbols }) => symbols.length > 0)
     .sort((first, second) => second.symbols.length - first.symbols.length);

@@ -69,7 +69,7 @@ export function removeConversation(account: Account, conversationId: string): vo
 
 export function removeAllConversations(account: Account): void {
   account.db.transaction((transaction) => {
-    deleteAllConversations(transaction);
+    deleteAllConversations(transaction, account.runtime.dependencies.searchIndex);
     deleteAllMessageDrafts(transaction);
   });
   account.stores.replies.setState({ latestReplies: {}, drafts: {} });

@@ -12,7 +12,12 @@ import {
   sumMinutes,
   type WeekActivity,
 } from "../../domain/patterns/patterns";
-import { bucketSamples, getPeriodRange, type Period } from "../../domain/patterns/period";
+import {
+  bucketSamples,
+  getPeriodRange,
+  type Period,
+  sumBuckets,
+} from "../../domain/patterns/period";
 import { findRecurringSymbols } from "../../domain/patterns/symbols";
 
 export function loadPatterns(db: Database, period: Period, now: Date): Patterns {
@@ -31,12 +36,13 @@ export function loadPatterns(db: Database, period: Period, now: Date): Patterns 
 
 export function loadWeekActivity(db: Database, now: Date): WeekActivity {
   const range = getPeriodRange("week", now);
-  const dreams = listDreamSamples(db, range);
-  const plays = listListeningSamples(db, range);
-  const days = bucketSamples([...dreams, ...plays], "week", now);
+  const dreamBuckets = bucketSamples(listDreamSamples(db, range), "week", now);
+  const listeningBuckets = bucketSamples(listListeningSamples(db, range), "week", now);
   return {
-    dreamCount: dreams.length,
-    listenedMinutes: sumMinutes(bucketSamples(plays, "week", now)),
-    dailyEntryCounts: days.map((day) => day.sampleCount),
+    dreamCount: sumBuckets(dreamBuckets, "total"),
+    listenedMinutes: sumMinutes(listeningBuckets),
+    dailyEntryCounts: dreamBuckets.map(
+      ({ total }, index) => total + (listeningBuckets[index]?.sampleCount ?? 0),
+    ),
   };
 }
