@@ -16,7 +16,7 @@ import {
 } from "../services/dreams/editorSession";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 import { useCurrentTime } from "./useCurrentTime";
-import { useLifecycleState } from "./useDevice";
+import { useDraftFlush } from "./useDraftFlush";
 
 export function useDreamEditorSession(savedDreamId?: string): DreamEditorSession | null {
   const account = useAccount();
@@ -37,7 +37,6 @@ interface DreamEditorState {
 /** The editor's form. Every change is written to the session's draft. */
 export function useDreamEditor(session: DreamEditorSession): DreamEditorState {
   const { draftWriter, initialValues, savedDream } = session;
-  const lifecycleState = useLifecycleState();
   const today = toCalendarDate(useCurrentTime());
   // A date chosen in a time zone further east can be later than today, and stays valid.
   const maximumDate = initialValues.dreamDate > today ? initialValues.dreamDate : today;
@@ -57,19 +56,18 @@ export function useDreamEditor(session: DreamEditorSession): DreamEditorState {
       subscribe({
         formState: { values: true },
         callback({ values }) {
-          draftWriter.schedule(values);
+          session.scheduleDraftWrite(values);
           setHasDraft(hasUnsavedContent(values, savedDream));
         },
       }),
-    [subscribe, draftWriter, savedDream],
+    [subscribe, session, savedDream],
   );
   // A blank form can stay open overnight, or be what is left of an earlier day's draft.
   useEffect(() => {
     if (isBlank && !getFieldState("dreamDate").isDirty)
       resetField("dreamDate", { defaultValue: today });
   }, [isBlank, today, getFieldState, resetField]);
-  // Flushes on unmount and on each lifecycle change, because timers stop in the background.
-  useEffect(() => draftWriter.flush, [draftWriter, lifecycleState]);
+  useDraftFlush(draftWriter);
 
   function discardDraft(): void {
     form.reset(getBaselineValues(savedDream));

@@ -3,8 +3,8 @@ import { useStore } from "zustand";
 import { useAccount } from "../context/AccountContext";
 import type { MessageContent } from "../domain/companion/conversation";
 import { editDraft, getDraft, saveDraft } from "../services/companion/drafts";
-
-const SAVE_DELAY_MS = 400;
+import { createDraftWriter } from "../services/draftWriter";
+import { useDraftFlush } from "./useDraftFlush";
 
 export function useMessageDraft(conversationId: string): MessageContent {
   const account = useAccount();
@@ -22,23 +22,13 @@ export function useEditMessageDraft(
   return (changes) => editDraft(account, conversationId, changes);
 }
 
-/** Saves the draft after a pause in typing, on unmount and on leaving the app. */
 export function useMessageDraftAutosave(conversationId: string): void {
   const account = useAccount();
   const draft = useMessageDraft(conversationId);
+  const [draftWriter] = useState(() => createDraftWriter(account));
 
+  useDraftFlush(draftWriter);
   useEffect(() => {
-    const timer = setTimeout(() => saveDraft(account, conversationId), SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [account, conversationId, draft]);
-
-  useEffect(() => {
-    const unsubscribe = account.runtime.stores.device.subscribe(() =>
-      saveDraft(account, conversationId),
-    );
-    return () => {
-      unsubscribe();
-      saveDraft(account, conversationId);
-    };
-  }, [account, conversationId]);
+    draftWriter.schedule(() => saveDraft(account, conversationId));
+  }, [account, conversationId, draft, draftWriter]);
 }

@@ -32,6 +32,7 @@ export function createQueryClient(runtime: AppRuntime): QueryClient {
 
 /** Refetches every query whose `meta.tables` names one of `changedTables`. */
 export function invalidateTables(account: Account, changedTables: TableName[]): void {
+  if (account.signal.aborted) return;
   void account.queryClient.invalidateQueries({
     predicate: (query) =>
       changedTables.some((table) => query.meta?.tables.includes(table)),

@@ -10,8 +10,6 @@ import {
 } from "../../domain/companion/conversation";
 import { getCurrentTimestamp } from "../../domain/timestamp";
 import { setDraftContent } from "../../store/replyStore";
-import { reportError } from "../errorReporting";
-import { showToast } from "../overlays";
 import type { Account } from "../runtime";
 import { writeMessages } from "./messages";
 
@@ -42,20 +40,11 @@ export function editDraft(
 
 export function saveDraft(account: Account, conversationId: string): void {
   const draft = account.stores.replies.getState().drafts[conversationId];
-  if (!draft || account.signal.aborted) return;
-  try {
-    const id = getDraftId(account, conversationId);
-    if (isSameContent(draft, findMessageDraft(account.db, id) ?? EMPTY_DRAFT)) return;
-    if (isSameContent(draft, EMPTY_DRAFT)) deleteMessageDraft(account.db, id);
-    else
-      upsertMessageDraft(account.db, { ...draft, id, updatedAt: getCurrentTimestamp() });
-  } catch (error) {
-    reportError(account.runtime, error);
-    showToast(
-      account.runtime,
-      "Your draft isn't saved. Check that your phone has free space.",
-    );
-  }
+  if (!draft) return;
+  const id = getDraftId(account, conversationId);
+  if (isSameContent(draft, findMessageDraft(account.db, id) ?? EMPTY_DRAFT)) return;
+  if (isSameContent(draft, EMPTY_DRAFT)) deleteMessageDraft(account.db, id);
+  else upsertMessageDraft(account.db, { ...draft, id, updatedAt: getCurrentTimestamp() });
 }
 
 /** Runs `write` and removes the draft in one transaction, so a failure keeps the draft. */

@@ -1,4 +1,4 @@
-import { findDreamDraft } from "../../db/dreamDrafts";
+import { deleteDreamDraft, findDreamDraft, upsertDreamDraft } from "../../db/dreamDrafts";
 import { findDream } from "../../db/dreams";
 import { toCalendarDate } from "../../domain/dreams/calendarDate";
 import {
@@ -9,10 +9,14 @@ import {
 import {
   createEmptyDream,
   type DreamFormValues,
+  hasUnsavedContent,
   toFormValues,
 } from "../../domain/dreams/dreamForm";
+import { parseTags } from "../../domain/dreams/tags";
+import { getCurrentTimestamp } from "../../domain/timestamp";
+import { createDraftWriter, type DraftWriter } from "../draftWriter";
+import { invalidateTables } from "../queryClient";
 import type { Account } from "../runtime";
-import { createDreamDraftWriter, type DreamDraftWriter } from "./draftWriter";
 import { saveDream } from "./dreams";
 
 export interface DreamEditorSession {
@@ -20,7 +24,8 @@ export interface DreamEditorSession {
   dreamId: string;
   savedDream: DreamEntry | null;
   initialValues: DreamFormValues;
-  draftWriter: DreamDraftWriter;
+  draftWriter: DraftWriter;
+  scheduleDraftWrite(values: DreamFormValues): void;
   save(content: DreamContent): void;
 }
 
@@ -41,13 +46,28 @@ export function openEditorSession(
     savedDream?.id ?? account.runtime.dependencies.cryptography.createUuid();
   const draftId = savedDream?.id ?? NEW_DREAM_DRAFT_ID;
   const draft = findDreamDraft(account.db, draftId);
-  const draftWriter = createDreamDraftWriter(account, draftId, savedDream);
+  const draftWriter = createDraftWriter(account);
+
+  function saveDraft(values: DreamFormValues): void {
+    if (hasUnsavedContent(values, savedDream)) {
+      upsertDreamDraft(account.db, {
+        ...values,
+        id: draftId,
+        tags: parseTags(values.tags),
+        updatedAt: getCurrentTimestamp(),
+      });
+    } else {
+      deleteDreamDraft(account.db, draftId);
+    }
+    invalidateTables(account, ["dreamDrafts"]);
+  }
 
   return {
     dreamId,
     savedDream,
     initialValues: draft ? toFormValues(draft) : getBaselineValues(savedDream),
     draftWriter,
+    scheduleDraftWrite: (values) => draftWriter.schedule(() => saveDraft(values)),
     save(content) {
       saveDream(account, { dreamId, draftId, content });
       draftWriter.close();

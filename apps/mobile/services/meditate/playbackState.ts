@@ -31,9 +31,7 @@ function saveSessionPlay(account: Account, playback: Playback): void {
     reportError(account.runtime, error);
   }
   // Checkpoints continue all night, so they do not rerun the screens' queries.
-  if (playback.phase !== "playing" && !account.signal.aborted) {
-    invalidateTables(account, ["sessionPlays"]);
-  }
+  if (playback.phase !== "playing") invalidateTables(account, ["sessionPlays"]);
 }
 
 /** Changes the current playback, and saves, fades or unloads as the change requires. */
