@@ -1,4 +1,3 @@
-import type { DreamInterpretation } from "@stillmere/shared/api";
 import { and, desc, eq, ne, sql } from "drizzle-orm";
 import type { Interpretation } from "../domain/dreams/dream";
 import type { Database } from "./database";
@@ -33,23 +32,17 @@ export function insertInterpretation(db: Database, interpretation: Interpretatio
   });
 }
 
-/** Stores `result` in the pending row `id`, and deletes the dream's other interpretations. */
-export function completeInterpretation(
+/** Makes `interpretation` the dream's only one. */
+export function replaceInterpretations(
   db: Database,
-  { id, dreamId }: Interpretation,
-  result: DreamInterpretation,
-  updatedAt: string,
+  interpretation: Interpretation,
 ): void {
   db.transaction((transaction) => {
     transaction
       .delete(interpretations)
-      .where(and(eq(interpretations.dreamId, dreamId), ne(interpretations.id, id)))
+      .where(eq(interpretations.dreamId, interpretation.dreamId))
       .run();
-    transaction
-      .update(interpretations)
-      .set({ ...result, status: "done", updatedAt })
-      .where(eq(interpretations.id, id))
-      .run();
+    transaction.insert(interpretations).values(interpretation).run();
   });
 }
 

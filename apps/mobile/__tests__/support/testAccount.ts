@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCES } from "../../domain/profile/profile";
 import { startSession } from "../../services/auth/session";
 import { createProfile } from "../../services/profile/profile";
 import { createRuntime } from "../../services/runtime";
@@ -5,13 +6,15 @@ import { startApp } from "../../services/startApp";
 import { phone, server } from "./fixtures";
 
 export const MEMBER = { email: "member@example.com", password: "a long password" };
+export const OTHER_MEMBER = { email: "other@example.com", password: "another password" };
 
-const DEFAULT_PREFERENCES = {
-  displayName: null,
-  intentions: ["calm"],
-  wakeHour: 7,
-  sleepHour: 23,
-};
+export function flushBackgroundWork() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+export function isSupportSheetOpen({ runtime }) {
+  return runtime.stores.overlay.getState().isSupportSheetOpen;
+}
 
 /** Starts a new process without the screens. */
 export async function startRuntime() {
@@ -19,6 +22,13 @@ export async function startRuntime() {
   const runtime = createRuntime(phone);
   await startApp(runtime);
   return runtime;
+}
+
+/** Kills the app, starts it without the screens and returns the reopened account. */
+export async function relaunchAccount() {
+  const runtime = await startRuntime();
+  await flushBackgroundWork();
+  return runtime.stores.session.getState().account;
 }
 
 /** Signs in without the screens, and stops before onboarding. */
@@ -31,6 +41,10 @@ export async function signInAccount(login = MEMBER) {
 /** Returns an onboarded account, to call services on or to fill before `renderApp`. */
 export async function createTestAccount(preferences = {}, login = MEMBER) {
   const account = await signInAccount(login);
-  createProfile(account, { ...DEFAULT_PREFERENCES, ...preferences });
+  createProfile(account, {
+    ...DEFAULT_PREFERENCES,
+    intentions: ["calm"],
+    ...preferences,
+  });
   return account;
 }

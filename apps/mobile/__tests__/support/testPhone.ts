@@ -41,7 +41,7 @@ export function createTestPhone(server) {
     databaseStorage: createFakeDatabaseStorage({ onKill }),
     datePicker: createFakeDatePicker(),
     documentExchange: createFakeDocumentExchange(),
-    fileStorage: createFakeFileStorage({ http, onKill }),
+    fileStorage: createFakeFileStorage({ http }),
     haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
     http,
     linkOpener: { openUrl: jest.fn().mockResolvedValue(true) },

@@ -3,13 +3,13 @@ import { mergeBackup } from "../../db/backup";
 import {
   BACKUP_MAX_BYTES,
   BACKUP_TABLE_NAMES,
-  type BackupTables,
   type MergeResult,
   type ProgressListener,
 } from "../../domain/backup/backup";
 import { BackupError } from "../../domain/backup/backupError";
 import { normalizeBackup } from "../../domain/backup/normalizeBackup";
 import { parseBackup } from "../../domain/backup/parseBackup";
+import { pruneReplyStore } from "../companion/recovery";
 import { loadProfile } from "../profile/profile";
 import { invalidateTables } from "../queryClient";
 import type { Account } from "../runtime";
@@ -22,21 +22,22 @@ export async function restoreBackup(
   const file = await account.runtime.dependencies.documentExchange.pickFile();
   if (!file) return null;
 
-  const tables = await parseFile(file, onProgress).finally(() => file.release());
+  const bytes = await readFile(file, onProgress).finally(() => file.release());
+  const tables = await parseBackup(bytes, onProgress);
+  pruneReplyStore(account);
   const result = mergeBackup(account.db, normalizeBackup(tables, account));
   loadProfile(account);
   invalidateTables(account, BACKUP_TABLE_NAMES);
   return result;
 }
 
-async function parseFile(
+async function readFile(
   file: PickedFile,
   onProgress: ProgressListener,
-): Promise<BackupTables> {
+): Promise<Uint8Array> {
   if (file.byteCount > BACKUP_MAX_BYTES) throw new BackupError("file_too_large");
   await onProgress(0);
-  const bytes = await file.readBytes().catch(() => {
+  return file.readBytes().catch(() => {
     throw new BackupError("file_unreadable");
   });
-  return parseBackup(bytes, onProgress);
 }

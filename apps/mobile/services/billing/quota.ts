@@ -26,9 +26,10 @@ const UNLIMITED_RESERVATION: QuotaReservation = {
 export function reserveQuota(account: Account, kind: QuotaKind): QuotaReservation | null {
   if (isSubscriber(account)) return UNLIMITED_RESERVATION;
 
-  const remainingCount = getRemainingCount(kind, loadCounter(account, kind), new Date());
+  const now = new Date();
+  const counter = getCurrentCounter(kind, loadCounter(account, kind), now);
   const { reservedCounts } = account.stores.subscription.getState();
-  if (reservedCounts[kind] >= remainingCount) return null;
+  if (reservedCounts[kind] >= getRemainingCount(kind, counter, now)) return null;
 
   let isReserved = true;
   changeReservedCount(account, kind, 1);
@@ -39,14 +40,14 @@ export function reserveQuota(account: Account, kind: QuotaKind): QuotaReservatio
   }
 
   function commit(): void {
-    if (isReserved) incrementCounter(account, kind);
+    if (isReserved) incrementCounter(account, kind, counter.periodStart);
     release();
   }
 
   return { commit, release };
 }
 
-/** Persists when the clock fell behind a counter, which starts the wait for its next period. */
+/** Persists each counter's `clockRollbackTime` when `now` changes it. */
 export function recordClockRollback(account: Account, now: Date): void {
   for (const kind of QUOTA_KINDS) {
     const storedCounter = loadCounter(account, kind);
@@ -57,8 +58,10 @@ export function recordClockRollback(account: Account, now: Date): void {
   }
 }
 
-function incrementCounter(account: Account, kind: QuotaKind): void {
+/** A request belongs to the period in which it started, and uses nothing of a later one. */
+function incrementCounter(account: Account, kind: QuotaKind, periodStart: string): void {
   const counter = getCurrentCounter(kind, loadCounter(account, kind), new Date());
+  if (counter.periodStart > periodStart) return;
   saveCounter(account, kind, { ...counter, usedCount: counter.usedCount + 1 });
 }
 

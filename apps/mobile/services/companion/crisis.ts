@@ -49,7 +49,10 @@ export async function moderateBlockedDraft(
     account,
     target.conversationId,
     [{ role: "user", ...content }],
-    (category) => storeFlaggedDraft(account, target, content, category),
+    (category) => {
+      const isDraftDeleted = getDraft(account, target.conversationId).text === "";
+      if (!isDraftDeleted) storeFlaggedDraft(account, target, content, category);
+    },
   );
 }
 

@@ -1,4 +1,5 @@
 import { failMessagesInFlight, findMessage, updateMessages } from "../../db/messages";
+import { setDraftContent, setLatestReply } from "../../store/replyStore";
 import { reportError } from "../errorReporting";
 import type { Account } from "../runtime";
 
@@ -22,4 +23,16 @@ export function recoverUnsavedReply(
     updateMessages(db, [reply.id], reply);
   }
   failMessagesInFlight(db, conversationId);
+}
+
+/** Removes the saved replies and the empty drafts, which would hide rows that a restore writes. */
+export function pruneReplyStore({ db, stores }: Account): void {
+  const { latestReplies, drafts } = stores.replies.getState();
+  for (const [conversationId, reply] of Object.entries(latestReplies)) {
+    const isSaved = reply && findMessage(db, reply.id)?.status !== "streaming";
+    if (isSaved) setLatestReply(stores.replies, conversationId, undefined);
+  }
+  for (const [conversationId, draft] of Object.entries(drafts)) {
+    if (draft?.text === "") setDraftContent(stores.replies, conversationId, undefined);
+  }
 }

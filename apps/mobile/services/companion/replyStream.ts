@@ -5,8 +5,9 @@ import {
 } from "../../db/messages";
 import { isLowMood } from "../../domain/companion/mood";
 import { hasErrorCode, isTokenRejection, RequestError } from "../../domain/requestError";
-import { isReplyStreaming, setLatestReply } from "../../store/replyStore";
+import { setLatestReply } from "../../store/replyStore";
 import type { QuotaReservation } from "../billing/quota";
+import { isDeviceOnline } from "../deviceEvents";
 import { reportError } from "../errorReporting";
 import { chooseMeditationForLowMood } from "../meditate/suggestions";
 import { openSupportSheet } from "../overlays";
@@ -43,9 +44,8 @@ export async function streamReply(
 
 /** True after sign-out, and after the conversation was deleted. */
 function isCancelled({ signal, stores }: Account, { reply }: Exchange): boolean {
-  return (
-    signal.aborted || !isReplyStreaming(stores.replies.getState(), reply.conversationId)
-  );
+  const { latestReplies } = stores.replies.getState();
+  return signal.aborted || latestReplies[reply.conversationId]?.id !== reply.id;
 }
 
 /** True when the connection banner or the note under the reply already names the cause. */
@@ -53,7 +53,7 @@ function isExplainedOnScreen(
   { runtime }: Account,
   { error, text }: StreamOutcome & { status: "failed" },
 ): boolean {
-  if (isTokenRejection(error) || !runtime.stores.device.getState().isOnline) return true;
+  if (isTokenRejection(error) || !isDeviceOnline(runtime)) return true;
   return text !== "" && hasErrorCode(error, "stream_interrupted", "model_interrupted");
 }
 

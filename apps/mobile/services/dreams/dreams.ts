@@ -29,13 +29,18 @@ export function loadDreamDetails(account: Account, dreamId: string): DreamDetail
   const rows = listInterpretations(account.db, dreamId);
   const interpretation = rows.find(({ status }) => status === "done") ?? null;
   const isInterpreting = isInterpretationPending(account, dreamId);
+  // A restore can add a failed request that `interpretation` has since replaced.
+  const hasUnfinishedRequest = rows.some(
+    ({ status, createdAt }) =>
+      status !== "done" && createdAt >= (interpretation?.createdAt ?? ""),
+  );
   return {
     dream,
     interpretation,
     isOutdated:
       interpretation !== null && interpretation.sourceDescription !== dream.description,
     isInterpreting,
-    hasFailedRequest: !isInterpreting && rows.some(({ status }) => status !== "done"),
+    hasFailedRequest: !isInterpreting && hasUnfinishedRequest,
   };
 }
 

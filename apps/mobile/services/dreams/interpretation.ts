@@ -1,10 +1,10 @@
 import type { InterpretDreamRequest } from "@stillmere/shared/api";
 import { findDream } from "../../db/dreams";
 import {
-  completeInterpretation,
   deleteUnfinishedInterpretations,
   failPendingInterpretations,
   insertInterpretation,
+  replaceInterpretations,
 } from "../../db/interpretations";
 import { listMemoryNoteTexts } from "../../db/memoryNotes";
 import type { DreamEntry, Interpretation } from "../../domain/dreams/dream";
@@ -81,12 +81,17 @@ async function requestInterpretation(
   const interpretation = createPendingInterpretation(account, dream);
   insertInterpretation(account.db, interpretation);
 
-  const response = await account.api.interpretDream(buildRequest(account, dream));
+  const response = await account.api.interpretDream(createDreamRequest(account, dream));
   if ("flagged" in response) {
     openSupportSheet(account.runtime);
     deleteUnfinishedInterpretations(account.db, dream.id);
   } else if (findDream(account.db, dream.id)) {
-    completeInterpretation(account.db, interpretation, response, getCurrentTimestamp());
+    replaceInterpretations(account.db, {
+      ...interpretation,
+      ...response,
+      status: "done",
+      updatedAt: getCurrentTimestamp(),
+    });
     reservation.commit();
     account.runtime.dependencies.accessibility.announce(
       "Your dream reflection is ready.",
@@ -122,7 +127,7 @@ function createPendingInterpretation(
   };
 }
 
-function buildRequest(account: Account, dream: DreamEntry): InterpretDreamRequest {
+function createDreamRequest(account: Account, dream: DreamEntry): InterpretDreamRequest {
   const { title, description, wakeEmotion, recurring, tags } = dream;
   return {
     title,

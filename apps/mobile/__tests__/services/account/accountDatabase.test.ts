@@ -2,6 +2,7 @@ import { findProfile } from "../../../db/profiles";
 import { phone } from "../../support/fixtures";
 import {
   createTestAccount,
+  OTHER_MEMBER,
   signInAccount,
   startRuntime,
 } from "../../support/testAccount";
@@ -13,7 +14,7 @@ function countProfiles(databaseName) {
 
 it("gives each account its own 256-bit key", async () => {
   await createTestAccount();
-  await signInAccount({ email: "second@example.com", password: "another password" });
+  await signInAccount(OTHER_MEMBER);
 
   const keys = [...phone.databaseStorage.databases.values()].map(({ hexKey }) => hexKey);
 

@@ -8,30 +8,24 @@ import {
   createErrorResponse,
   createPendingResponse,
 } from "../../support/server/responses";
-import { createTestAccount, MEMBER, startRuntime } from "../../support/testAccount";
+import { listStoredData } from "../../support/storedData";
+import {
+  createTestAccount,
+  flushBackgroundWork,
+  MEMBER,
+  OTHER_MEMBER,
+  startRuntime,
+} from "../../support/testAccount";
 
 const ROUTE = "DELETE /account";
-const OTHER_LOGIN = { email: "other@example.com", password: "another password" };
 
 let account;
 
 beforeEach(async () => {
   account = await createTestAccount();
   await setPasscode(account, "4829");
-  await jest.advanceTimersByTimeAsync(100);
+  await flushBackgroundWork();
 });
-
-/** Every stored key, value, database and file path that mentions the account. */
-function listStoredData() {
-  return [
-    ...phone.secureStorage.items,
-    ...phone.settingsStorage.items,
-    ...phone.databaseStorage.databases.keys(),
-    ...phone.fileStorage.listPaths(),
-  ]
-    .flat()
-    .filter((text) => text.includes(account.userId));
-}
 
 async function relaunchApp() {
   const [runtime] = await Promise.all([
@@ -54,7 +48,7 @@ function blockCall(adapter, methodName, pattern) {
 
 async function startDeletion() {
   void deleteAccount(account);
-  await jest.advanceTimersByTimeAsync(100);
+  await flushBackgroundWork();
 }
 
 async function failDeletion(respond) {
@@ -69,11 +63,13 @@ function dropResponse(_request, handleByDefault) {
 
 describe("success", () => {
   it("removes the database, key, passcode, settings and media", async () => {
-    expect(listStoredData().join()).toMatch(/databaseKey.*passcode.*settings.*media/s);
+    expect(listStoredData(account).join()).toMatch(
+      /databaseKey.*passcode.*settings.*media/s,
+    );
 
     await deleteAccount(account);
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("completes when the user retries after a lost response", async () => {
@@ -81,7 +77,7 @@ describe("success", () => {
 
     await deleteAccount(account);
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 });
 
@@ -110,7 +106,7 @@ describe("process killed", () => {
       await relaunchApp();
 
       expect(blockedCall).toHaveBeenCalled();
-      expect(listStoredData()).toEqual([]);
+      expect(listStoredData(account)).toEqual([]);
     },
   );
 
@@ -121,7 +117,7 @@ describe("process killed", () => {
 
     await relaunchApp();
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("before the deletion is recorded deletes nothing", async () => {
@@ -141,7 +137,7 @@ describe("process killed", () => {
     await relaunchApp();
 
     expect(server.auth.hasUser(MEMBER.email)).toBe(false);
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("during the request opens the account within 3 seconds on a slow network", async () => {
@@ -164,7 +160,7 @@ describe("storage failure after the server's confirmation", () => {
 
     await deleteAccount(account);
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("tells the user when the wipe fails", async () => {
@@ -184,7 +180,7 @@ describe("lost response", () => {
   it("finishes at the next launch", async () => {
     await relaunchApp();
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("wipes nothing at an offline launch", async () => {
@@ -202,18 +198,18 @@ describe("lost response", () => {
 
     await relaunchApp();
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
   });
 
   it("wipes only the deleted account when another has since signed in", async () => {
     await signOut(account);
     phone.networkMonitor.set(false);
-    const otherAccount = await createTestAccount({}, OTHER_LOGIN);
+    const otherAccount = await createTestAccount({}, OTHER_MEMBER);
     phone.networkMonitor.set(true);
 
     const { openUserId } = await relaunchApp();
 
-    expect(listStoredData()).toEqual([]);
+    expect(listStoredData(account)).toEqual([]);
     expect(openUserId).toBe(otherAccount.userId);
   });
 });

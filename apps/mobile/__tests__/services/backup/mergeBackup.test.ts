@@ -7,7 +7,11 @@ import {
   FIXTURE_TABLES,
 } from "../../support/backupFiles";
 import { readAllRows, restoreJson } from "../../support/restoreJson";
-import { createTestAccount, signInAccount } from "../../support/testAccount";
+import {
+  createTestAccount,
+  flushBackgroundWork,
+  signInAccount,
+} from "../../support/testAccount";
 
 const [DREAM] = FIXTURE_TABLES.dreams;
 const [MESSAGE, REPLY] = FIXTURE_TABLES.messages;
@@ -131,7 +135,7 @@ describe("merge", () => {
   });
 
   it("imports no entitlement and no counter", async () => {
-    await jest.advanceTimersByTimeAsync(0);
+    await flushBackgroundWork();
     const expectedSettings = account.settings.store.getState();
     const backup = {
       ...JSON.parse(FIXTURE_JSON),

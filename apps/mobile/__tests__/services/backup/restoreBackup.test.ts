@@ -11,6 +11,7 @@ import {
   MANY_FAVORITES,
 } from "../../support/backupFiles";
 import { phone } from "../../support/fixtures";
+import { collectStatesAfterKill } from "../../support/killPoints";
 import { readAllRows, restoreJson } from "../../support/restoreJson";
 import { signInAccount } from "../../support/testAccount";
 
@@ -80,6 +81,18 @@ describe("transaction", () => {
     expect(Object.values(readAllRows(account.db)).flat()).toEqual([]);
   });
 
+  it("restores every table or none when the app is killed at any step", async () => {
+    const filledTableCounts = await collectStatesAfterKill({
+      arrange: () => FIXTURE_JSON,
+      action: restoreJson,
+      readState: ({ db }) =>
+        Object.values(readAllRows(db)).filter((rows) => rows.length > 0).length,
+    });
+
+    // Onboarding has filled `profiles`.
+    expect(filledTableCounts).toEqual([1, Object.keys(TABLES).length]);
+  });
+
   it("changes nothing when it is stopped after validation", async () => {
     const onProgress = async (fraction) => {
       if (fraction === 1) throw new Error("Stopped");
@@ -129,6 +142,15 @@ describe("large files", () => {
     );
 
     expect(fractions).toEqual([0, expect.closeTo(0.4), expect.closeTo(0.8), 1]);
+  });
+
+  it("releases the unencrypted copy before validation ends", async () => {
+    const file = phone.documentExchange.setNextFile(FIXTURE_JSON);
+    const onProgress = jest.fn(() => file.release.mock.calls.length);
+
+    await restoreBackup(account, onProgress);
+
+    expect(onProgress).toHaveLastReturnedWith(1);
   });
 
   it("releases a file over 100 MB without reading it", async () => {

@@ -2,7 +2,7 @@ import { NO_ENTITLEMENT } from "../../../domain/billing/entitlement";
 import { isSubscriber, refreshEntitlement } from "../../../services/billing/entitlement";
 import { runCheckout } from "../../../services/billing/purchases";
 import { phone } from "../../support/fixtures";
-import { createTestAccount } from "../../support/testAccount";
+import { createTestAccount, flushBackgroundWork } from "../../support/testAccount";
 
 const PURCHASE = { type: "purchase", productId: "monthly" };
 
@@ -35,7 +35,7 @@ it("saves a purchase that completes after its timeout", async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   resolvePurchase({ active: true, productId: "monthly", expiresAt: null });
-  await jest.advanceTimersByTimeAsync(0);
+  await flushBackgroundWork();
 
   expect(await errorCode).toBe("timeout");
   expect(isSubscriber(account)).toBe(true);

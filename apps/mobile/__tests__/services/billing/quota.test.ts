@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { refreshEntitlement } from "../../../services/billing/entitlement";
 import { reserveQuota } from "../../../services/billing/quota";
 import { phone } from "../../support/fixtures";
-import { createTestAccount, startRuntime } from "../../support/testAccount";
+import { createTestAccount, relaunchAccount } from "../../support/testAccount";
 
 let account;
 
@@ -11,15 +11,13 @@ beforeEach(async () => {
   account = await createTestAccount();
 });
 
-/** Tries to reserve more messages than the limit, and returns the reservations granted. */
-function reserveAllMessages() {
-  return Array.from({ length: 20 }, () => reserveQuota(account, "message")).filter(
-    Boolean,
-  );
+/** Tries to reserve more than the limit, and returns the reservations granted. */
+function reserveRemainingQuota(kind = "message") {
+  return Array.from({ length: 20 }, () => reserveQuota(account, kind)).filter(Boolean);
 }
 
 it("counts requests in flight against the limit", () => {
-  expect(reserveAllMessages()).toHaveLength(10);
+  expect(reserveRemainingQuota()).toHaveLength(10);
 });
 
 it.each([
@@ -34,7 +32,7 @@ it.each([
 
   methodNames.forEach((methodName) => reservation[methodName]());
 
-  expect(reserveAllMessages()).toHaveLength(expectedCount);
+  expect(reserveRemainingQuota()).toHaveLength(expectedCount);
 });
 
 it("grants exactly 10 messages a day in any order of requests and results", () => {
@@ -55,7 +53,7 @@ it("grants exactly 10 messages a day in any order of requests and results", () =
           else reservation[operation]();
           if (operation === "commit") committedCount++;
         }
-        inFlight.push(...reserveAllMessages());
+        inFlight.push(...reserveRemainingQuota());
         inFlight.forEach((reservation) => reservation.release());
 
         expect(committedCount + inFlight.length).toBe(10);
@@ -67,17 +65,28 @@ it("grants exactly 10 messages a day in any order of requests and results", () =
 it("counts messages and interpretations separately", () => {
   reserveQuota(account, "interpretation").commit();
 
-  expect(reserveAllMessages()).toHaveLength(10);
+  expect(reserveRemainingQuota()).toHaveLength(10);
 });
 
 it("keeps the count across a relaunch", async () => {
   reserveQuota(account, "interpretation").commit();
 
-  const runtime = await startRuntime();
+  const relaunchedAccount = await relaunchAccount();
 
-  expect(
-    reserveQuota(runtime.stores.session.getState().account, "interpretation"),
-  ).toBeNull();
+  expect(reserveQuota(relaunchedAccount, "interpretation")).toBeNull();
+});
+
+it.each([
+  ["message", 10],
+  ["interpretation", 1],
+])("does not count Sunday's %s request against Monday", (kind, expectedCount) => {
+  jest.setSystemTime(new Date(2027, 0, 10, 23, 59, 59));
+  const reservation = reserveQuota(account, kind);
+
+  jest.setSystemTime(new Date(2027, 0, 11));
+  reservation.commit();
+
+  expect(reserveRemainingQuota(kind)).toHaveLength(expectedCount);
 });
 
 it("does not limit a subscriber", async () => {
@@ -85,5 +94,5 @@ it("does not limit a subscriber", async () => {
 
   await refreshEntitlement(account);
 
-  expect(reserveAllMessages()).toHaveLength(20);
+  expect(reserveRemainingQuota()).toHaveLength(20);
 });

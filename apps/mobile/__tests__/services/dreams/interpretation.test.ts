@@ -1,14 +1,9 @@
-import { upsertMemoryNote } from "../../../db/memoryNotes";
 import { TABLES } from "../../../db/tables";
 import { reserveQuota } from "../../../services/billing/quota";
 import { loadDreamDetails, removeDream } from "../../../services/dreams/dreams";
 import { startInterpretation } from "../../../services/dreams/interpretation";
-import {
-  addDream,
-  addInterpretation,
-  addMoodTag,
-  createEntityFields,
-} from "../../support/dreamData";
+import { storeMemoryNote } from "../../support/conversations";
+import { addDream, addInterpretation, addMoodTag } from "../../support/dreamData";
 import { phone, server } from "../../support/fixtures";
 import { INTERPRET_ROUTE, INTERPRETATION } from "../../support/server/dreamRoutes";
 import {
@@ -16,7 +11,11 @@ import {
   createErrorResponse,
   createPendingResponse,
 } from "../../support/server/responses";
-import { createTestAccount } from "../../support/testAccount";
+import {
+  createTestAccount,
+  flushBackgroundWork,
+  isSupportSheetOpen,
+} from "../../support/testAccount";
 
 let account;
 
@@ -24,23 +23,17 @@ beforeEach(async () => {
   account = await createTestAccount({ intentions: ["calm", "sleep"] });
 });
 
-const flushRequests = () => jest.advanceTimersByTimeAsync(100);
 const hasQuota = () => reserveQuota(account, "interpretation") !== null;
-const isSupportOpen = () => account.runtime.stores.overlay.getState().isSupportSheetOpen;
 
 async function interpretDream(dream) {
   startInterpretation(account, dream.id);
-  await flushRequests();
+  await flushBackgroundWork();
   return loadDreamDetails(account, dream.id);
 }
 
 describe("the request", () => {
-  it("carries the life note, intentions, memory notes and pattern summary", async () => {
-    upsertMemoryNote(account.db, {
-      ...createEntityFields(),
-      text: "I moved in May",
-      conversationId: null,
-    });
+  it("carries the life context, intentions, memory notes and pattern summary", async () => {
+    storeMemoryNote(account, "I moved in May");
     addMoodTag(account, 2, new Date());
     addDream(account, { dreamDate: "2027-01-01", tags: ["doors"] });
 
@@ -60,7 +53,7 @@ describe("the request", () => {
     startInterpretation(account, dream.id);
 
     const outcome = startInterpretation(account, dream.id);
-    await flushRequests();
+    await flushBackgroundWork();
 
     expect(outcome).toBe("pending");
     expect(server.getRequests(INTERPRET_ROUTE)).toHaveLength(1);
@@ -80,7 +73,7 @@ describe("the request", () => {
     startInterpretation(account, dream.id);
 
     removeDream(account, dream.id);
-    await flushRequests();
+    await flushBackgroundWork();
 
     expect(account.db.select().from(TABLES.interpretations).all()).toEqual([]);
   });
@@ -90,7 +83,7 @@ describe("the request", () => {
     startInterpretation(account, dream.id);
 
     removeDream(account, dream.id);
-    await flushRequests();
+    await flushBackgroundWork();
 
     expect(phone.accessibility.announce).not.toHaveBeenCalled();
   });
@@ -100,7 +93,7 @@ describe("the request", () => {
     startInterpretation(account, dream.id);
 
     phone.databaseStorage.setReadOnly(true);
-    await flushRequests();
+    await flushBackgroundWork();
 
     expect(loadDreamDetails(account, dream.id)).toMatchObject({
       isInterpreting: false,
@@ -113,7 +106,7 @@ describe("the request", () => {
     await interpretDream(addDream(account));
 
     await account.close();
-    await flushRequests();
+    await flushBackgroundWork();
 
     expect(phone.crashReporter.recordError).not.toHaveBeenCalled();
   });
@@ -162,7 +155,7 @@ describe("moderation", () => {
     const details = await interpretDream(addDream(account, { description }));
 
     expect(details.interpretation).toMatchObject(INTERPRETATION);
-    expect(isSupportOpen()).toBe(false);
+    expect(isSupportSheetOpen(account)).toBe(false);
   });
 
   it.each([
@@ -175,16 +168,27 @@ describe("moderation", () => {
     const outcome = startInterpretation(account, addDream(account, fields).id);
 
     expect(outcome).toBe("flagged");
-    expect(isSupportOpen()).toBe(true);
+    expect(isSupportSheetOpen(account)).toBe(true);
+  });
+});
+
+describe("a dream that the server flags", () => {
+  let details;
+
+  beforeEach(async () => {
+    server.respondOnce(INTERPRET_ROUTE, () => Response.json({ flagged: true }));
+    details = await interpretDream(addDream(account));
   });
 
-  it("opens Support and uses no quota when the server flags the dream", async () => {
-    server.respondOnce(INTERPRET_ROUTE, () => Response.json({ flagged: true }));
+  it("opens Support", () => {
+    expect(isSupportSheetOpen(account)).toBe(true);
+  });
 
-    const details = await interpretDream(addDream(account));
-
-    expect(details).toMatchObject({ isInterpreting: false, hasFailedRequest: false });
-    expect(isSupportOpen()).toBe(true);
+  it("uses no quota", () => {
     expect(hasQuota()).toBe(true);
+  });
+
+  it("is neither pending nor failed", () => {
+    expect(details).toMatchObject({ isInterpreting: false, hasFailedRequest: false });
   });
 });

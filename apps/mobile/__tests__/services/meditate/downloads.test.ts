@@ -7,9 +7,7 @@ import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";
 import {
   createAccountWithCatalogue,
-  flushBackgroundWork,
   listDownloadedNames,
-  relaunchAccount,
 } from "../../support/meditations";
 import { MEDITATIONS } from "../../support/server/mediaRoutes";
 import {
@@ -17,9 +15,13 @@ import {
   createErrorResponse,
   createPendingResponse,
 } from "../../support/server/responses";
+import {
+  flushBackgroundWork,
+  OTHER_MEMBER,
+  relaunchAccount,
+} from "../../support/testAccount";
 
 const FILE_ROUTE = "GET /media/file";
-const OTHER_LOGIN = { email: "other@example.com", password: "a long password" };
 const { firstLight, rainOnTheLake } = MEDITATIONS;
 
 let account;
@@ -27,6 +29,14 @@ let account;
 beforeEach(async () => {
   account = await createAccountWithCatalogue();
 });
+
+function blockNextRename() {
+  const { getDirectory } = phone.fileStorage;
+  jest.spyOn(phone.fileStorage, "getDirectory").mockImplementationOnce((path) => ({
+    ...getDirectory(path),
+    renameFile: createPendingResponse,
+  }));
+}
 
 describe("downloading", () => {
   it("stores the audio and its captions", async () => {
@@ -103,15 +113,29 @@ describe("downloading", () => {
     expect(listDownloadedNames()).toEqual([]);
   });
 
-  it("removes the partial file of a killed app at the next launch", async () => {
-    server.respondOnce(FILE_ROUTE, createPendingResponse);
-    void saveForOffline(account, rainOnTheLake);
-    expect(listDownloadedNames()).toEqual([expect.stringMatching(/\.part$/)]);
+  it.each([
+    ["during the transfer", () => server.respondOnce(FILE_ROUTE, createPendingResponse)],
+    [
+      "between the captions and the audio",
+      () => {
+        server.respondOnce(FILE_ROUTE, (_request, respond) => respond());
+        server.respondOnce(FILE_ROUTE, createPendingResponse);
+      },
+    ],
+    ["before the rename", blockNextRename],
+  ])(
+    "leaves no file at the next launch when the app is killed %s",
+    async (_step, arrange) => {
+      arrange();
+      void saveForOffline(account, firstLight);
+      await flushBackgroundWork();
+      expect(listDownloadedNames()).toContainEqual(expect.stringMatching(/\.part$/));
 
-    await relaunchAccount();
+      await relaunchAccount();
 
-    expect(listDownloadedNames()).toEqual([]);
-  });
+      expect(listDownloadedNames()).toEqual([]);
+    },
+  );
 
   it("asks for sign-in when the token has expired", async () => {
     server.auth.expireTokens();
@@ -143,7 +167,7 @@ describe("removing", () => {
   it("deletes the media of one account only", async () => {
     await saveForOffline(account, firstLight);
     await signOut(account);
-    const otherAccount = await createAccountWithCatalogue({}, OTHER_LOGIN);
+    const otherAccount = await createAccountWithCatalogue({}, OTHER_MEMBER);
     await saveForOffline(otherAccount, rainOnTheLake);
 
     await removeAccountMedia(otherAccount.runtime, account.userId);

@@ -5,15 +5,14 @@ import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";
 import {
   createAccountWithCatalogue,
-  flushBackgroundWork,
   listDownloadedNames,
-  relaunchAccount,
 } from "../../support/meditations";
 import { createMeditation, MEDITATIONS } from "../../support/server/mediaRoutes";
 import {
   createCaptivePortalResponse,
   createPendingResponse,
 } from "../../support/server/responses";
+import { flushBackgroundWork, relaunchAccount } from "../../support/testAccount";
 
 const { rainOnTheLake } = MEDITATIONS;
 const SECOND_VERSION = createMeditation("Rain on the Lake", "soundscape", { version: 2 });

@@ -8,12 +8,9 @@ import {
 import { getPlayback } from "../../../services/meditate/playbackState";
 import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";
-import {
-  createAccountWithCatalogue,
-  flushBackgroundWork,
-  listSessionPlays,
-} from "../../support/meditations";
+import { createAccountWithCatalogue, listSessionPlays } from "../../support/meditations";
 import { MEDITATIONS } from "../../support/server/mediaRoutes";
+import { flushBackgroundWork } from "../../support/testAccount";
 
 const { firstLight, driftingOff, rainOnTheLake, setAnIntention } = MEDITATIONS;
 

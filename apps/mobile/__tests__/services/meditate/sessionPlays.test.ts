@@ -7,12 +7,9 @@ import {
 } from "../../../services/meditate/playbackControls";
 import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone } from "../../support/fixtures";
-import {
-  createAccountWithCatalogue,
-  listSessionPlays,
-  relaunchAccount,
-} from "../../support/meditations";
+import { createAccountWithCatalogue, listSessionPlays } from "../../support/meditations";
 import { MEDITATIONS } from "../../support/server/mediaRoutes";
+import { relaunchAccount } from "../../support/testAccount";
 
 const { firstLight, rainOnTheLake } = MEDITATIONS;
 

@@ -11,6 +11,7 @@ import { startApp } from "../../../services/startApp";
 import { phone, START_TIME } from "../../support/fixtures";
 import {
   createTestAccount,
+  relaunchAccount,
   signInAccount,
   startRuntime,
 } from "../../support/testAccount";
@@ -56,9 +57,9 @@ describe("retry delay", () => {
     await enterWrongPasscodes(5);
     jest.setSystemTime(addDays(START_TIME, 1));
 
-    const runtime = await startRuntime();
+    const relaunchedAccount = await relaunchAccount();
 
-    expect(getRemainingRetryDelaySec(runtime.stores.session.getState().account)).toBe(30);
+    expect(getRemainingRetryDelaySec(relaunchedAccount)).toBe(30);
   });
 
   it("counts only the failures since the last correct passcode", async () => {

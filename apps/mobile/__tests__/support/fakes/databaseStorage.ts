@@ -4,8 +4,10 @@ import { drizzle } from "drizzle-orm/better-sqlite3";
 /** Real in-memory SQLite databases that, like SQLCipher files, are readable only with their key. */
 export function createFakeDatabaseStorage({ onKill }) {
   const databases = new Map<string, { client: Sqlite.Database; hexKey: string }>();
+  let remainingStatementCount = Infinity;
 
   onKill(() => {
+    remainingStatementCount = Infinity;
     for (const { client } of databases.values()) {
       if (client.inTransaction) client.exec("ROLLBACK");
     }
@@ -22,6 +24,7 @@ export function createFakeDatabaseStorage({ onKill }) {
       let isClosed = false;
       const logger = {
         logQuery() {
+          if (remainingStatementCount-- <= 0) isClosed = true;
           if (isClosed) throw new Error("Access to closed resource");
           if (database.hexKey !== hexKey) throw new Error("file is not a database");
         },
@@ -39,6 +42,10 @@ export function createFakeDatabaseStorage({ onKill }) {
       databases.delete(name);
       databases.delete(`${name}.archived`);
     },
+    /** Closes the connection after `statementCount` more statements, as a killed process does. */
+    setStatementLimit: (statementCount) =>
+      void (remainingStatementCount = statementCount),
+    isStatementLimitExceeded: () => remainingStatementCount < 0,
     /** Makes every write fail, as on a full disk. */
     setReadOnly(isReadOnly) {
       for (const { client } of databases.values())
