@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 const ANDROID_DELETE_DELAY_MS = 5 * 60_000;
 
 export interface PickedFile {
-  byteCount: number;
+  sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
   /** Deletes any copy that picking made. The user's own file stays. */
   release(): void;
@@ -17,6 +17,7 @@ export interface DocumentExchange {
   shareJsonFile(fileName: string, json: string): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the shared files that an earlier process did not delete. */
   removeTemporaryFiles(): void;
 }
 
@@ -51,7 +52,7 @@ export const deviceDocumentExchange: DocumentExchange = {
     const { result: file } = await File.pickFileAsync({ mimeTypes: "*/*" });
     if (!file) return null;
     return {
-      byteCount: file.size,
+      sizeBytes: file.size,
       readBytes: () => file.bytes(),
       release() {
         // iOS returns a copy. Android returns the user's document, with write access.

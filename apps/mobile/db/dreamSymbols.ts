@@ -1,5 +1,5 @@
 import { asc, desc, eq, type SQL, sql } from "drizzle-orm";
-import type { TimeRange } from "../domain/dreams/calendarDate";
+import type { TimeRange } from "../domain/calendarDate";
 import type { DreamEntry } from "../domain/dreams/dream";
 import type { DreamSymbols } from "../domain/patterns/symbols";
 import type { Database } from "./database";

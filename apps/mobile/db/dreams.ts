@@ -9,7 +9,7 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
-import { type TimeRange, toCalendarDate } from "../domain/dreams/calendarDate";
+import { type TimeRange, toCalendarDate } from "../domain/calendarDate";
 import type { DreamEntry, DreamSummary } from "../domain/dreams/dream";
 import type { Database } from "./database";
 import { IS_CURRENT_INTERPRETATION } from "./interpretations";

@@ -1,5 +1,6 @@
 import { and, desc, eq, ne, sql } from "drizzle-orm";
 import type { Interpretation } from "../domain/dreams/dream";
+import { getCurrentTimestamp } from "../domain/timestamp";
 import type { Database } from "./database";
 import { dreams, interpretations } from "./schema/dreams";
 
@@ -47,15 +48,11 @@ export function replaceInterpretations(
 }
 
 /** Marks as failed the pending interpretation of `dreamId`, or of every dream. */
-export function failPendingInterpretations(
-  db: Database,
-  updatedAt: string,
-  dreamId?: string,
-): void {
+export function failPendingInterpretations(db: Database, dreamId?: string): void {
   const hasDream =
     dreamId === undefined ? undefined : eq(interpretations.dreamId, dreamId);
   db.update(interpretations)
-    .set({ status: "failed", updatedAt })
+    .set({ status: "failed", updatedAt: getCurrentTimestamp() })
     .where(and(eq(interpretations.status, "pending"), hasDream))
     .run();
 }

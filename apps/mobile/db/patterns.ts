@@ -8,7 +8,7 @@ import {
   isNotNull,
   type SQL,
 } from "drizzle-orm";
-import { parseCalendarDate, type TimeRange } from "../domain/dreams/calendarDate";
+import { parseCalendarDate, type TimeRange } from "../domain/calendarDate";
 import type { Sample } from "../domain/patterns/period";
 import type { Database } from "./database";
 import { isDreamInRange } from "./dreams";

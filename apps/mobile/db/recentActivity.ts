@@ -1,6 +1,6 @@
 import { subDays } from "date-fns/subDays";
 import { and, between, desc, eq, gte, isNotNull } from "drizzle-orm";
-import { toCalendarDate } from "../domain/dreams/calendarDate";
+import { toCalendarDate } from "../domain/calendarDate";
 import type { RecentActivity } from "../domain/meditate/suggestion";
 import type { Database } from "./database";
 import { messages } from "./schema/conversations";

@@ -1,3 +1,8 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
+const RELATIVE_DAY_LABELS = ["Today", "Yesterday"];
+const YEAR_OMITTED_DAY_COUNT = 180;
+
 export interface DeviceLocale {
   languageTag: string;
   regionCode: string | null;
@@ -22,6 +27,18 @@ export function formatDate(
   locale: DeviceLocale,
 ): string {
   return date.toLocaleDateString(locale.languageTag, DATE_STYLES[style]);
+}
+
+/** Returns "Today" or "Yesterday", a recent `date` in `recentStyle`, or an older one with its year. */
+export function formatRelativeDay(
+  date: Date,
+  now: Date,
+  recentStyle: keyof typeof DATE_STYLES,
+  locale: DeviceLocale,
+): string {
+  const ageDays = differenceInCalendarDays(now, date);
+  const style = ageDays < YEAR_OMITTED_DAY_COUNT ? recentStyle : "dayMonthYear";
+  return RELATIVE_DAY_LABELS[ageDays] ?? formatDate(date, style, locale);
 }
 
 export function formatClockTime(date: Date, locale: DeviceLocale): string {

@@ -32,7 +32,7 @@ export function useConversation(
   conversationId: string,
 ): UseQueryResult<Conversation | null> {
   return useDatabaseQuery({
-    queryKey: ["conversations", "detail", conversationId],
+    queryKey: ["conversations", "details", conversationId],
     tables: ["conversations"],
     read: (db) => findConversation(db, conversationId),
   });

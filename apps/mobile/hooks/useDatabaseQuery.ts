@@ -2,6 +2,7 @@ import {
   type QueryKey,
   useInfiniteQuery,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
@@ -18,13 +19,15 @@ interface DatabaseQuery<Data> {
   read: (db: Database) => Data;
 }
 
+type CacheOptions<Data> = Pick<UseQueryOptions<Data>, "gcTime" | "placeholderData">;
+
 export function useDatabaseQuery<Data>({
-  queryKey,
   tables,
   read,
-}: DatabaseQuery<Data>): UseQueryResult<Data> {
+  ...options
+}: DatabaseQuery<Data> & CacheOptions<Data>): UseQueryResult<Data> {
   const { db } = useAccount();
-  return useQuery({ queryKey, meta: { tables }, queryFn: () => read(db) });
+  return useQuery({ ...options, meta: { tables }, queryFn: () => read(db) });
 }
 
 interface PagedDatabaseQuery<Row> extends Omit<DatabaseQuery<Row[]>, "read"> {

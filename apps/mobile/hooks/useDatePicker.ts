@@ -13,7 +13,7 @@ interface DatePickerControls {
 export function useDatePicker(options: DatePickerOptions): DatePickerControls {
   const { datePicker } = useDependencies();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const opening = useAccountMutation(() =>
+  const { mutate: openPicker } = useAccountMutation(() =>
     datePicker.kind === "dialog"
       ? datePicker.openDialog(options)
       : setIsCalendarOpen(true),
@@ -21,7 +21,7 @@ export function useDatePicker(options: DatePickerOptions): DatePickerControls {
 
   return {
     Calendar: datePicker.kind === "inline" && isCalendarOpen ? datePicker.Calendar : null,
-    open: opening.mutate,
+    open: openPicker,
     close: () => setIsCalendarOpen(false),
   };
 }

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useAccount } from "../context/AccountContext";
-import { toCalendarDate } from "../domain/dreams/calendarDate";
+import { toCalendarDate } from "../domain/calendarDate";
 import type { DreamContent } from "../domain/dreams/dream";
 import {
   createDreamFormSchema,

@@ -74,10 +74,10 @@ export function useDismissFailedInterpretation(): Mutation<string> {
 /** Interprets a dream. At the free limit it opens the paywall, and continues after a purchase. */
 export function useInterpretDream(): Mutation<string> {
   const openPaywall = useOpenPaywall();
-  const resumption = useAccountMutation(startInterpretation);
+  const { mutate: retryInterpretation } = useAccountMutation(startInterpretation);
   return useAccountMutation((account, dreamId: string) => {
     if (startInterpretation(account, dreamId) === "limit_reached") {
-      openPaywall(() => resumption.mutate(dreamId));
+      openPaywall(() => retryInterpretation(dreamId));
     }
   });
 }

@@ -1,5 +1,5 @@
 import type { ReportReason } from "@stillmere/shared/api";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -14,6 +14,7 @@ import { getCurrentTimestamp } from "../domain/timestamp";
 import type { MessageTarget } from "../services/companion/messages";
 import { resumeMessage, sendDraft } from "../services/companion/sending";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
+import { useDatabaseQuery } from "./useDatabaseQuery";
 
 interface MessageHistory {
   query: UseQueryResult<MessageWindow>;
@@ -32,10 +33,10 @@ export function useMessageHistory(
       findMessage(db, initialMessageId ?? "") ?? findLastMessage(db, conversationId);
     return message?.createdAt ?? getCurrentTimestamp();
   });
-  const query = useQuery({
+  const query = useDatabaseQuery({
     queryKey: ["messages", conversationId, until],
-    meta: { tables: ["messages"] },
-    queryFn: () => readMessageWindow(db, conversationId, until),
+    tables: ["messages"],
+    read: () => readMessageWindow(db, conversationId, until),
     placeholderData: keepPreviousData,
     // Each window contains the previous one, and a stale one would open at the wrong position.
     gcTime: 0,

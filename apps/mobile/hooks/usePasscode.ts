@@ -9,10 +9,9 @@ import {
   verifyPasscode,
 } from "../services/passcode/passcode";
 import { unlockApp } from "../services/passcode/passcodeLock";
+import { subscribeToClock } from "./externalStore";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 import { useOptionalAccountState } from "./useSession";
-
-const COUNTDOWN_INTERVAL_MS = 250;
 
 export function useHasPasscode(): boolean {
   const record = useOptionalAccountState(
@@ -32,17 +31,9 @@ export function useIsLocked(): boolean {
 
 export function useRemainingRetryDelaySec(): number {
   const account = useAccount();
-  return useSyncExternalStore(subscribeToCountdown, () =>
-    getRemainingRetryDelaySec(account),
-  );
+  return useSyncExternalStore(subscribeToClock, () => getRemainingRetryDelaySec(account));
 }
 
-function subscribeToCountdown(listener: () => void): () => void {
-  const timer = setInterval(listener, COUNTDOWN_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
-/** Android's protection belongs to the activity, so it follows the React tree's lifetime. */
 export function useAppSwitcherProtection(isEnabled: boolean): void {
   const runtime = useRuntime();
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useAccount } from "../context/AccountContext";
 import { listDreamSummaries } from "../db/dreams";
-import { toCalendarDate } from "../domain/dreams/calendarDate";
+import { toCalendarDate } from "../domain/calendarDate";
 import type { DreamSummary } from "../domain/dreams/dream";
 import type { DreamFilter } from "../domain/patterns/dreamFilter";
 import type { Patterns, WeekActivity } from "../domain/patterns/patterns";

@@ -23,6 +23,7 @@ import {
   stopPlayback,
 } from "../services/meditate/playbackControls";
 import { startPlayback } from "../services/meditate/startPlayback";
+import { skipSubscription } from "./externalStore";
 import { useLifecycleState } from "./useDevice";
 import { useOpenPaywall } from "./usePaywall";
 
@@ -33,10 +34,6 @@ interface PlaybackControls {
   seekTo: (positionSec: number) => void;
   skipBy: (offsetSec: number) => void;
   setSleepTimer: (minutes: SleepTimerMinutes | null) => void;
-}
-
-function skipSubscription(): () => void {
-  return () => undefined;
 }
 
 /** Renders twice a second while audio plays. Prefer `usePlaybackPhase` where it suffices. */

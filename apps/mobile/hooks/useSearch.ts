@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useAccount } from "../context/AccountContext";
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { useDependencies } from "../context/RuntimeContext";
 import { searchEntries, type SearchResult } from "../db/search";
 import { SEARCH_RESULT_LIMIT } from "../db/searchSources";
 import { parseSearchQuery, type SearchPhrase } from "../domain/search/searchQuery";
+import { useDatabaseQuery } from "./useDatabaseQuery";
 
 export interface SearchOutcome {
   phrases: SearchPhrase[];
@@ -12,16 +12,15 @@ export interface SearchOutcome {
 }
 
 export function useSearch(query: string): UseQueryResult<SearchOutcome> {
-  const { db } = useAccount();
   const { searchIndex } = useDependencies();
   const phrases = parseSearchQuery(query);
 
-  return useQuery({
+  return useDatabaseQuery({
     queryKey: ["search", phrases],
-    meta: { tables: ["conversations", "messages", "dreams", "interpretations"] },
+    tables: ["conversations", "messages", "dreams", "interpretations"],
     gcTime: 0,
     placeholderData: keepPreviousData,
-    queryFn() {
+    read(db) {
       const results = searchEntries(db, searchIndex, phrases);
       return { phrases, results, isTruncated: results.length === SEARCH_RESULT_LIMIT };
     },

@@ -1,11 +1,5 @@
 import { useSyncExternalStore } from "react";
-
-const POLL_INTERVAL_MS = 250;
-
-function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+import { subscribeToClock } from "./externalStore";
 
 /** Counts down to 0. It reads the clock, because timers stop while the app is in the background. */
 export function useSecondsUntil(deadlineMs: number): number {

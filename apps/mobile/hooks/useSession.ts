@@ -7,6 +7,7 @@ import { signOut } from "../services/auth/session";
 import { createQueryClient } from "../services/queryClient";
 import type { Account, SessionState } from "../services/runtime";
 import { restartSignedOut, retryStartup } from "../services/startApp";
+import { skipSubscription } from "./externalStore";
 import { type Mutation, useAccountMutation } from "./useAccountMutation";
 
 export function useSessionStatus(): SessionState["status"] {
@@ -49,11 +50,7 @@ export function useOptionalAccountState<State, Value>(
 ): Value | null {
   const account = useOptionalAccount();
   const store = account && getStore(account);
-  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
+  return useSyncExternalStore(store?.subscribe ?? skipSubscription, () =>
     store ? selectValue(store.getState()) : null,
   );
-}
-
-function subscribeToNothing(): () => void {
-  return () => undefined;
 }

@@ -50,15 +50,18 @@ export function createAccountApi(
   const calls = getStillmereAPI(http.axios);
   const modelConfig = { timeout: MODEL_TIMEOUT_MS };
 
-  function send<Body>(schema: z.ZodType<Body>, call: ApiCall): Promise<Body> {
+  function sendAuthorizedRequest<Body>(
+    schema: z.ZodType<Body>,
+    call: ApiCall,
+  ): Promise<Body> {
     return authorize((headers) => sendRequest(schema, call, { headers, signal }));
   }
 
   return {
-    refreshToken: () => send(AuthSession, calls.refreshToken),
+    refreshToken: () => sendAuthorizedRequest(AuthSession, calls.refreshToken),
     signOut: () =>
       authorize((headers) => sendRequest(emptyBodySchema, calls.signOut, { headers })),
-    deleteAccount: () => send(emptyBodySchema, calls.deleteAccount),
+    deleteAccount: () => sendAuthorizedRequest(emptyBodySchema, calls.deleteAccount),
     streamChat: (body, onDelta) => {
       const url = http.axios.getUri({ url: calls.getStreamChatUrl() });
       return authorize((headers) =>
@@ -66,16 +69,16 @@ export function createAccountApi(
       );
     },
     moderateChat: (body) =>
-      send(ModerationResult, (config) =>
+      sendAuthorizedRequest(ModerationResult, (config) =>
         calls.moderateChat(body, { ...config, ...modelConfig }),
       ),
     reportReply: (body) =>
-      send(emptyBodySchema, (config) => calls.reportReply(body, config)),
+      sendAuthorizedRequest(emptyBodySchema, (config) => calls.reportReply(body, config)),
     interpretDream: (body) =>
-      send(InterpretDreamResponse, (config) =>
+      sendAuthorizedRequest(InterpretDreamResponse, (config) =>
         calls.interpretDream(body, { ...config, ...modelConfig }),
       ),
-    getCatalogue: () => send(Catalogue, calls.getCatalogue),
+    getCatalogue: () => sendAuthorizedRequest(Catalogue, calls.getCatalogue),
     getMediaFileUrl: (path) =>
       http.axios.getUri({ url: calls.getGetMediaFileUrl({ path }) }),
     authorize,

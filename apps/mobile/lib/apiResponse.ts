@@ -17,7 +17,7 @@ export function parseErrorResponse(
 ): RequestError {
   const result = ErrorResponse.safeParse(body);
   if (!result.success) {
-    // The answer came from a proxy or a captive portal, not from the API.
+    // The response came from a proxy or a captive portal, not from the API.
     const isServerFailure = status >= 500 && status !== 511;
     return new RequestError(isServerFailure ? "internal_error" : "response_invalid");
   }

@@ -9,15 +9,15 @@ const HIDE_PREVIEW = `    if (android.os.Build.VERSION.SDK_INT >= 33) {
 
 /** Hides the app's content in Android's app switcher, which needs no permission. */
 module.exports = function withHiddenRecentsPreview(config) {
-  return withMainActivity(config, (activityConfig) => {
-    activityConfig.modResults.contents = CodeGenerator.mergeContents({
+  return withMainActivity(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
       tag: "stillmere-hidden-recents-preview",
-      src: activityConfig.modResults.contents,
+      src: modConfig.modResults.contents,
       newSrc: HIDE_PREVIEW,
       anchor: /super\.onCreate\(/,
       offset: 1,
       comment: "//",
     }).contents;
-    return activityConfig;
+    return modConfig;
   });
 };

@@ -1,6 +1,6 @@
 const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
 
-// "media" is the parent of the directories in services/meditate/mediaLocations.ts.
+// "media" is the parent of the directories in services/meditate/mediaStorage.ts.
 const EXCLUDE_MEDIA = `    var mediaDirectory = FileManager.default
       .urls(for: .documentDirectory, in: .userDomainMask)[0]
       .appendingPathComponent("media", isDirectory: true)

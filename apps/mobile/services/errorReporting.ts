@@ -13,3 +13,12 @@ export function reportError(runtime: AppRuntime, error: unknown): void {
 export function runInBackground(runtime: AppRuntime, task: Promise<unknown>): void {
   task.catch((error: unknown) => reportError(runtime, error));
 }
+
+/** Runs `action`, and reports its failure instead of throwing. */
+export function runBestEffort(runtime: AppRuntime, action: () => void): void {
+  try {
+    action();
+  } catch (error) {
+    reportError(runtime, error);
+  }
+}

@@ -1,17 +1,16 @@
-import { finishPendingDeletion } from "./account/accountDeletion";
+import { finishPendingDeletions } from "./account/accountDeletion";
 import { openAccount } from "./account/openAccount";
 import { loadCredentials, removeCredentials } from "./auth/credentialStorage";
 import { openNewSession } from "./auth/session";
-import { removeTemporaryExports } from "./backup/temporaryExports";
-import { reportError } from "./errorReporting";
+import { reportError, runBestEffort } from "./errorReporting";
 import type { AppRuntime } from "./runtime";
 
 /** Restores the previous session. After a failure it changes no data and can be called again. */
 export async function startApp(runtime: AppRuntime): Promise<void> {
   try {
     await runtime.deviceSettings.load();
-    removeTemporaryExports(runtime);
-    await finishPendingDeletion(runtime);
+    runBestEffort(runtime, runtime.dependencies.documentExchange.removeTemporaryFiles);
+    await finishPendingDeletions(runtime);
     const credentials = await loadCredentials(runtime);
     const account = credentials && (await openAccount(runtime, credentials));
     runtime.stores.session.setState({ status: "ready", account });

@@ -1,13 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Credentials } from "../domain/credentials";
+import type { Playback } from "../domain/meditate/playback";
 import type { Profile } from "../domain/profile/profile";
 import { createDownloadStore, type DownloadState } from "./downloadStore";
-import {
-  createInterpretationStore,
-  type InterpretationState,
-} from "./interpretationStore";
 import { createPasscodeStore, type PasscodeState } from "./passcodeStore";
-import { createPlaybackStore, type PlaybackState } from "./playbackStore";
 import { createReplyStore, type ReplyState } from "./replyStore";
 import { createSubscriptionStore, type SubscriptionState } from "./subscriptionStore";
 
@@ -18,6 +14,15 @@ interface AuthState {
 
 interface ProfileState {
   profile: Profile | null;
+}
+
+interface InterpretationState {
+  /** The dreams with a request in flight. After a failed write, a row can stay pending longer. */
+  pendingDreamIds: string[];
+}
+
+interface PlaybackState {
+  playback: Playback | null;
 }
 
 /** In-memory state that belongs to one signed-in account and is discarded with it. */
@@ -37,9 +42,9 @@ export function createAccountStores(credentials: Credentials): AccountStores {
     auth: createStore<AuthState>(() => ({ credentials, isTokenRejected: false })),
     profile: createStore<ProfileState>(() => ({ profile: null })),
     downloads: createDownloadStore(),
-    interpretations: createInterpretationStore(),
+    interpretations: createStore<InterpretationState>(() => ({ pendingDreamIds: [] })),
     passcode: createPasscodeStore(),
-    playback: createPlaybackStore(),
+    playback: createStore<PlaybackState>(() => ({ playback: null })),
     replies: createReplyStore(),
     subscription: createSubscriptionStore(),
   };

@@ -1,4 +1,4 @@
-import * as fc from "fast-check";
+import fc from "fast-check";
 import { readServerSentEvents } from "../../lib/serverSentEvents";
 
 const encodeText = (text) => new TextEncoder().encode(text);

@@ -8,7 +8,7 @@ import { TabList } from "../../components/shell/TabList";
 import { IconButton } from "../../components/ui/IconButton";
 import { Screen } from "../../components/ui/Screen";
 import { SCREEN_PADDING, SPACING } from "../../constants/tokens";
-import { formatDreamMonth } from "../../domain/dreams/calendarDate";
+import { formatDreamMonth } from "../../domain/dreams/dreamDate";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useLocale } from "../../hooks/useDevice";
 import { useDreamCount, useDreamSummaries } from "../../hooks/useDreams";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EMOTION_COLORS } from "../../constants/palettes";
 import { SPACING } from "../../constants/tokens";
-import { formatDreamDate } from "../../domain/dreams/calendarDate";
+import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import { type DreamSummary, WAKE_EMOTION_LABELS } from "../../domain/dreams/dream";
 import { collapseWhitespace } from "../../domain/text";
 import { useLocale } from "../../hooks/useDevice";

@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
 import { useColors, useIsDarkScheme } from "../../context/PaletteContext";
-import { parseCalendarDate, toCalendarDate } from "../../domain/dreams/calendarDate";
+import { parseCalendarDate, toCalendarDate } from "../../domain/calendarDate";
 import { useDatePicker } from "../../hooks/useDatePicker";
 import type { DreamForm } from "../../hooks/useDreamEditor";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { formatDreamDate } from "../../domain/dreams/calendarDate";
+import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useLocale } from "../../hooks/useDevice";
 import type { DreamForm } from "../../hooks/useDreamEditor";

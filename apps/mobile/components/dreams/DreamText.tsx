@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
-import { formatDreamDate } from "../../domain/dreams/calendarDate";
+import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import type { DreamEntry } from "../../domain/dreams/dream";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useLocale } from "../../hooks/useDevice";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { CalendarProps, DatePicker } from "../../adapters/datePicker";
 import { FONTS, RADIUS, SPACING, TYPOGRAPHY } from "../../constants/tokens";
-import { parseCalendarDate, toCalendarDate } from "../../domain/dreams/calendarDate";
+import { parseCalendarDate, toCalendarDate } from "../../domain/calendarDate";
 
 function Calendar({
   value,

@@ -22,7 +22,7 @@ export const browserDocumentExchange: DocumentExchange = {
     const file = await openFileChooser();
     if (!file) return null;
     return {
-      byteCount: file.size,
+      sizeBytes: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
       release: () => undefined,
     };

@@ -13,7 +13,7 @@ export function normalizeBackup(
       id: owner.userId,
       email: owner.email,
     })),
-    messages: tables.messages.flatMap(settleMessage),
+    messages: tables.messages.flatMap(normalizeMessage),
     interpretations: tables.interpretations.map((interpretation) =>
       interpretation.status === "pending"
         ? { ...interpretation, status: "failed" }
@@ -23,7 +23,7 @@ export function normalizeBackup(
 }
 
 /** A reply that had no text yet is dropped, because there is nothing to continue. */
-function settleMessage(message: ConversationMessage): ConversationMessage[] {
+function normalizeMessage(message: ConversationMessage): ConversationMessage[] {
   if (message.status === "done" || message.status === "failed") return [message];
   return message.text.trim() === "" ? [] : [{ ...message, status: "failed" }];
 }

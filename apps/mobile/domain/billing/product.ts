@@ -24,7 +24,9 @@ function getMonthlyPrice(product: Product): number {
 }
 
 export function sortByMonthlyPrice(products: Product[]): Product[] {
-  return [...products].sort((a, b) => getMonthlyPrice(a) - getMonthlyPrice(b));
+  return [...products].sort(
+    (first, second) => getMonthlyPrice(first) - getMonthlyPrice(second),
+  );
 }
 
 /** The saving of `product` against the monthly plan, rounded down so it is never overstated. */

@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
-import { formatISO } from "date-fns/formatISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import * as z from "zod";
+import { toCalendarDate } from "../calendarDate";
 import { defineSetting, type Setting } from "../setting";
 
 export const QUOTA_KINDS = ["message", "interpretation"] as const;
@@ -51,7 +51,7 @@ export function getCurrentCounter(
   now: Date,
 ): UsageCounter {
   const { getStart, durationMs } = PERIODS[kind];
-  const periodStart = formatISO(getStart(now), { representation: "date" });
+  const periodStart = toCalendarDate(getStart(now));
   const emptyCounter = { periodStart, usedCount: 0, clockRollbackTime: null };
 
   if (!counter || periodStart > counter.periodStart) return emptyCounter;

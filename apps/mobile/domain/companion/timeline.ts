@@ -1,12 +1,15 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { type DeviceLocale, formatClockTime, formatDate } from "../dateFormat";
+import {
+  type DeviceLocale,
+  formatClockTime,
+  formatDate,
+  formatRelativeDay,
+} from "../dateFormat";
 
 const SEPARATOR_GAP_MS = millisecondsInHour;
 const AI_REMINDER_INTERVAL_MS = 3 * millisecondsInHour;
 const RECENT_DAY_COUNT = 7;
-const YEAR_OMITTED_DAY_COUNT = 180;
-const RELATIVE_DAY_LABELS = ["Today", "Yesterday"];
 
 export function isTimeSeparatorDue(
   timestamp: string,
@@ -32,9 +35,7 @@ export function isAiReminderDue(
 }
 
 export function formatSeparatorTime(date: Date, now: Date, locale: DeviceLocale): string {
-  const day =
-    RELATIVE_DAY_LABELS[differenceInCalendarDays(now, date)] ??
-    formatDay(date, now, locale);
+  const day = formatRelativeDay(date, now, "dayMonth", locale);
   return `${day}, ${formatClockTime(date, locale)}`;
 }
 
@@ -46,14 +47,9 @@ export function formatLastMessageTime(
   const ageDays = differenceInCalendarDays(now, date);
   if (ageDays === 0) return formatClockTime(date, locale);
   if (ageDays < RECENT_DAY_COUNT) return formatDate(date, "weekday", locale);
-  return formatDay(date, now, locale);
+  return formatRelativeDay(date, now, "dayMonth", locale);
 }
 
 export function getRecencyTitle(date: Date, now: Date): string {
   return differenceInCalendarDays(now, date) < RECENT_DAY_COUNT ? "This week" : "Earlier";
-}
-
-function formatDay(date: Date, now: Date, locale: DeviceLocale): string {
-  const isRecent = differenceInCalendarDays(now, date) < YEAR_OMITTED_DAY_COUNT;
-  return formatDate(date, isRecent ? "dayMonth" : "dayMonthYear", locale);
 }

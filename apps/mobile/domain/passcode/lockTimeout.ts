@@ -8,9 +8,9 @@ export interface ClockReading {
 }
 
 /** True when either clock advanced by the timeout, or the wall clock was set back. */
-export function isLockDue(leftAt: ClockReading, returnedAt: ClockReading): boolean {
-  const wallElapsedMs = returnedAt.wallMs - leftAt.wallMs;
-  const monotonicElapsedMs = returnedAt.monotonicMs - leftAt.monotonicMs;
+export function isLockDue(suspendedAt: ClockReading, resumedAt: ClockReading): boolean {
+  const wallElapsedMs = resumedAt.wallMs - suspendedAt.wallMs;
+  const monotonicElapsedMs = resumedAt.monotonicMs - suspendedAt.monotonicMs;
   const wasClockSetBack = wallElapsedMs < monotonicElapsedMs - CLOCK_DRIFT_TOLERANCE_MS;
   return (
     wasClockSetBack || Math.max(wallElapsedMs, monotonicElapsedMs) >= LOCK_TIMEOUT_MS

@@ -5,7 +5,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { subDays } from "date-fns/subDays";
 import { subMonths } from "date-fns/subMonths";
-import type { TimeRange } from "../dreams/calendarDate";
+import type { TimeRange } from "../calendarDate";
 
 export const PERIODS = ["week", "month", "year"] as const;
 

@@ -5,7 +5,7 @@ import { loadCredentials, removeCredentials } from "../auth/credentialStorage";
 import { endSession } from "../auth/session";
 import { isDeviceOnline } from "../deviceEvents";
 import { reportError } from "../errorReporting";
-import { removeAccountMedia } from "../meditate/mediaRemoval";
+import { removeAccountMedia } from "../meditate/mediaStorage";
 import { showToast } from "../overlays";
 import { removePasscode } from "../passcode/passcodeStorage";
 import type { Account, AppRuntime } from "../runtime";
@@ -43,7 +43,7 @@ export async function deleteAccount(account: Account): Promise<void> {
  * Resumes interrupted deletions, before any account opens. A failure, or a confirmation that
  * arrives after `LAUNCH_TIMEOUT_MS`, leaves the rest to the next launch.
  */
-export async function finishPendingDeletion(runtime: AppRuntime): Promise<void> {
+export async function finishPendingDeletions(runtime: AppRuntime): Promise<void> {
   for (const userId of Object.keys(getDeletionStages(runtime))) {
     try {
       await waitWithTimeout(resolveDeletionStage(runtime, userId), LAUNCH_TIMEOUT_MS);

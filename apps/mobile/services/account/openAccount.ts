@@ -1,3 +1,5 @@
+import { failPendingInterpretations } from "../../db/interpretations";
+import { failMessagesInFlight } from "../../db/messages";
 import { prepareDatabase } from "../../db/prepareDatabase";
 import type { Credentials } from "../../domain/credentials";
 import { createAccountApi } from "../../lib/accountApi";
@@ -5,8 +7,7 @@ import { createSettings } from "../../lib/settings";
 import { createAccountStores } from "../../store/accountStores";
 import { createAuthorizer, startTokenRefresh } from "../auth/accessToken";
 import { startEntitlementChecks } from "../billing/entitlement";
-import { recoverInterruptedMessages } from "../companion/recovery";
-import { recoverInterruptedInterpretations } from "../dreams/recovery";
+import { runBestEffort } from "../errorReporting";
 import { startMediaServices } from "../meditate/startup";
 import { startPasscodeLock } from "../passcode/passcodeLock";
 import { loadProfile } from "../profile/profile";
@@ -65,10 +66,17 @@ async function connectAccount(
 async function startAccountServices(account: Account): Promise<void> {
   account.runtime.dependencies.searchIndex.prepare(account.db);
   loadProfile(account);
-  recoverInterruptedMessages(account);
-  recoverInterruptedInterpretations(account);
+  failInterruptedRequests(account);
   await startPasscodeLock(account);
   await startMediaServices(account);
   startEntitlementChecks(account);
   startTokenRefresh(account);
+}
+
+/** A request does not outlive its session. On a full disk, the account still opens. */
+function failInterruptedRequests({ db, runtime }: Account): void {
+  runBestEffort(runtime, () => {
+    failMessagesInFlight(db);
+    failPendingInterpretations(db);
+  });
 }

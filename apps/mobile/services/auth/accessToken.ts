@@ -36,10 +36,10 @@ export async function replaceAccessToken(
 }
 
 export function startTokenRefresh(account: Account): void {
-  const refresh = (): void =>
+  const refreshToken = (): void =>
     runInBackground(account.runtime, refreshTokenIfDue(account));
-  refresh();
-  subscribeToResume(account, refresh);
+  refreshToken();
+  subscribeToResume(account, refreshToken);
 }
 
 async function refreshTokenIfDue(account: Account): Promise<void> {

@@ -1,4 +1,3 @@
-import { formatISO } from "date-fns/formatISO";
 import { createBackup } from "../../db/backup";
 import {
   BACKUP_FORMAT,
@@ -6,6 +5,7 @@ import {
   type ProgressListener,
   serializeBackup,
 } from "../../domain/backup/backup";
+import { toCalendarDate } from "../../domain/calendarDate";
 import type { Account } from "../runtime";
 
 export async function exportBackup(
@@ -13,7 +13,7 @@ export async function exportBackup(
   onProgress: ProgressListener,
 ): Promise<void> {
   const now = new Date();
-  const fileName = `${BACKUP_FORMAT}-${formatISO(now, { representation: "date" })}.json`;
+  const fileName = `${BACKUP_FORMAT}-${toCalendarDate(now)}.json`;
   const tables = await createBackup(account.db, onProgress);
   const json = serializeBackup(tables, now.toISOString());
 

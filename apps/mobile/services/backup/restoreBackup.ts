@@ -35,7 +35,7 @@ async function readFile(
   file: PickedFile,
   onProgress: ProgressListener,
 ): Promise<Uint8Array> {
-  if (file.byteCount > BACKUP_MAX_BYTES) throw new BackupError("file_too_large");
+  if (file.sizeBytes > BACKUP_MAX_BYTES) throw new BackupError("file_too_large");
   await onProgress(0);
   return file.readBytes().catch(() => {
     throw new BackupError("file_unreadable");

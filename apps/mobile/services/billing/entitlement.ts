@@ -15,7 +15,7 @@ export function isSubscriber(account: Account): boolean {
   return getPlanStatus(account.settings.get(entitlementSetting), new Date()) === "active";
 }
 
-/** Caches the store's answer, and discards the result of any older check in flight. */
+/** Caches `entitlement`, and discards the result of any older check in flight. */
 export function saveEntitlement(account: Account, entitlement: StoreEntitlement): void {
   if (account.signal.aborted) return;
   const checkedEntitlement = { ...entitlement, lastCheckedAt: new Date().toISOString() };

@@ -23,7 +23,7 @@ export async function listProducts(account: Account): Promise<Product[]> {
   return sortByMonthlyPrice(await waitWithTimeout(request, STORE_QUERY_TIMEOUT_MS));
 }
 
-/** Buys or restores a plan. An answer that arrives after the timeout is still saved. */
+/** Buys or restores a plan. A result that arrives after the timeout is still saved. */
 export function runCheckout(
   account: Account,
   request: CheckoutRequest,

@@ -8,7 +8,7 @@ import { hasErrorCode, isTokenRejection, RequestError } from "../../domain/reque
 import { setLatestReply } from "../../store/replyStore";
 import type { QuotaReservation } from "../billing/quota";
 import { isDeviceOnline } from "../deviceEvents";
-import { reportError } from "../errorReporting";
+import { runBestEffort } from "../errorReporting";
 import { chooseMeditationForLowMood } from "../meditate/suggestions";
 import { openSupportSheet } from "../overlays";
 import type { Account } from "../runtime";
@@ -34,7 +34,7 @@ export async function streamReply(
 
   if (outcome.status === "failed") {
     failExchange(account, exchange, outcome.text);
-    if (!isExplainedOnScreen(account, outcome)) throw outcome.error;
+    if (!isErrorShownInline(account, outcome)) throw outcome.error;
     return;
   }
   if (outcome.flagged) openSupportSheet(account.runtime);
@@ -49,7 +49,7 @@ function isCancelled({ signal, stores }: Account, { reply }: Exchange): boolean 
 }
 
 /** True when the connection banner or the note under the reply already names the cause. */
-function isExplainedOnScreen(
+function isErrorShownInline(
   { runtime }: Account,
   { error, text }: StreamOutcome & { status: "failed" },
 ): boolean {
@@ -63,11 +63,11 @@ async function receiveReply(
 ): Promise<StreamOutcome> {
   const { request, reply } = exchange;
   let text = reply.text;
-  const render = createThrottle(() => {
+  const renderThrottle = createThrottle(() => {
     if (isCancelled(account, exchange)) return;
     setLatestReply(account.stores.replies, reply.conversationId, { ...reply, text });
   }, RENDER_INTERVAL_MS);
-  const checkpoint = createThrottle(
+  const checkpointThrottle = createThrottle(
     () => saveCheckpoint(account, exchange, text),
     CHECKPOINT_INTERVAL_MS,
   );
@@ -77,8 +77,8 @@ async function receiveReply(
       // Throwing closes the connection, which stops generation on the server.
       if (isCancelled(account, exchange)) throw new RequestError("cancelled");
       text += delta;
-      render.schedule();
-      checkpoint.schedule();
+      renderThrottle.schedule();
+      checkpointThrottle.schedule();
     });
     if (text.trim() === "") throw new RequestError("model_output_invalid");
     // The template replaces the partial text of a flagged continuation.
@@ -90,8 +90,8 @@ async function receiveReply(
   } catch (error) {
     return { status: "failed", text, error };
   } finally {
-    render.cancel();
-    checkpoint.cancel();
+    renderThrottle.cancel();
+    checkpointThrottle.cancel();
   }
 }
 
@@ -107,11 +107,9 @@ function writeProgress(
 
 /** Persists partial text for recovery. It refreshes no query, so no other message renders. */
 function saveCheckpoint(account: Account, exchange: Exchange, text: string): void {
-  try {
-    account.db.transaction(() => writeProgress(account, exchange, text));
-  } catch (error) {
-    reportError(account.runtime, error);
-  }
+  runBestEffort(account.runtime, () =>
+    account.db.transaction(() => writeProgress(account, exchange, text)),
+  );
 }
 
 function completeExchange(

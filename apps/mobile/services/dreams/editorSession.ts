@@ -1,6 +1,6 @@
 import { deleteDreamDraft, findDreamDraft, upsertDreamDraft } from "../../db/dreamDrafts";
 import { findDream } from "../../db/dreams";
-import { toCalendarDate } from "../../domain/dreams/calendarDate";
+import { toCalendarDate } from "../../domain/calendarDate";
 import {
   type DreamContent,
   type DreamEntry,

@@ -100,12 +100,12 @@ async function requestInterpretation(
 }
 
 function recordFailure(account: Account, dreamId: string, error: unknown): void {
-  // The database is closed. `recoverInterruptedInterpretations` fails the row at the next sign-in.
+  // The database is closed. `openAccount` marks the row as failed at the next sign-in.
   if (account.signal.aborted) return;
   reportError(account.runtime, error);
   if (!findDream(account.db, dreamId)) return;
   showToast(account.runtime, `Your dream wasn't interpreted. ${describeError(error)}`);
-  failPendingInterpretations(account.db, getCurrentTimestamp(), dreamId);
+  failPendingInterpretations(account.db, dreamId);
 }
 
 function createPendingInterpretation(

@@ -1,7 +1,7 @@
 import { Catalogue, type Meditation } from "@stillmere/shared/schemas";
 import { runInBackground } from "../errorReporting";
 import type { Account } from "../runtime";
-import { getCatalogueKey } from "./mediaLocations";
+import { getCatalogueKey } from "./mediaStorage";
 
 export async function loadCachedCatalogue(account: Account): Promise<void> {
   const { settingsStorage } = account.runtime.dependencies;

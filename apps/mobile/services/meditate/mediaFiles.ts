@@ -11,7 +11,7 @@ import {
 import { isTrackLoaded } from "../../domain/meditate/playback";
 import { RequestError } from "../../domain/requestError";
 import type { Account } from "../runtime";
-import { getMediaDirectory } from "./mediaLocations";
+import { getMediaDirectory } from "./mediaStorage";
 
 interface MediaRequest extends Pick<DownloadRequest, "signal" | "onProgress"> {
   role: MediaRole;

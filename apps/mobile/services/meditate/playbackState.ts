@@ -7,7 +7,7 @@ import {
 } from "../../domain/meditate/playback";
 import { getFadeVolume } from "../../domain/meditate/sleepTimer";
 import { getCurrentTimestamp } from "../../domain/timestamp";
-import { reportError } from "../errorReporting";
+import { runBestEffort } from "../errorReporting";
 import { invalidateTables } from "../queryClient";
 import type { Account } from "../runtime";
 
@@ -18,7 +18,7 @@ export function getPlayback(account: Account): Playback | null {
 /** Never throws: a full disk must not keep the audio from pausing or stopping. */
 function saveSessionPlay(account: Account, playback: Playback): void {
   if (!shouldLogPlay(playback)) return;
-  try {
+  runBestEffort(account.runtime, () =>
     upsertSessionPlay(account.db, {
       id: playback.playId,
       meditationId: playback.meditation.id,
@@ -26,11 +26,9 @@ function saveSessionPlay(account: Account, playback: Playback): void {
       listenedSec: Math.round(playback.listenedSec),
       completed: playback.phase === "finished",
       updatedAt: getCurrentTimestamp(),
-    });
-  } catch (error) {
-    reportError(account.runtime, error);
-  }
-  // Checkpoints continue all night, so they do not rerun the screens' queries.
+    }),
+  );
+  // A checkpoint refetches no query, because playback can last for hours.
   if (playback.phase !== "playing") invalidateTables(account, ["sessionPlays"]);
 }
 

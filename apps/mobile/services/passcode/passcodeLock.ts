@@ -28,15 +28,15 @@ function readClocks(): ClockReading {
 }
 
 function startLockTimeout(account: Account): void {
-  let leftAt: ClockReading | null = null;
+  let suspendedAt: ClockReading | null = null;
   subscribeToDevice(account, ({ lifecycleState }) => {
     if (lifecycleState !== "active") {
-      leftAt ??= readClocks();
+      suspendedAt ??= readClocks();
       return;
     }
-    if (leftAt && hasPasscode(account) && isLockDue(leftAt, readClocks())) {
+    if (suspendedAt && hasPasscode(account) && isLockDue(suspendedAt, readClocks())) {
       account.stores.passcode.setState({ isLocked: true });
     }
-    leftAt = null;
+    suspendedAt = null;
   });
 }

@@ -148,7 +148,7 @@ describe("restore", () => {
 
   it.each([
     ["truncated", FIXTURE_JSON.slice(0, 500), {}, /cut short/],
-    ["oversized", FIXTURE_JSON, { byteCount: 2e8 }, /larger than 100 MB/],
+    ["oversized", FIXTURE_JSON, { sizeBytes: 2e8 }, /larger than 100 MB/],
     [
       "unreadable",
       "",

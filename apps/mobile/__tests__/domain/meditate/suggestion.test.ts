@@ -1,5 +1,5 @@
 import { Intention, MeditationCategory, WakeEmotion } from "@stillmere/shared/schemas";
-import * as fc from "fast-check";
+import fc from "fast-check";
 import { listPlayable } from "../../../domain/meditate/meditation";
 import { chooseSuggestion } from "../../../domain/meditate/suggestion";
 import { createMeditation } from "../../support/server/mediaRoutes";

@@ -155,7 +155,7 @@ describe("large files", () => {
 
   it("releases a file over 100 MB without reading it", async () => {
     const file = phone.documentExchange.setNextFile("", {
-      byteCount: BACKUP_MAX_BYTES + 1,
+      sizeBytes: BACKUP_MAX_BYTES + 1,
     });
 
     const restore = restoreBackup(account, jest.fn());

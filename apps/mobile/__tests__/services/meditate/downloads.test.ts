@@ -2,7 +2,7 @@ import { describeError } from "../../../domain/requestError";
 import { signOut } from "../../../services/auth/session";
 import { removeDownloads } from "../../../services/meditate/downloadRemoval";
 import { cancelDownload, saveForOffline } from "../../../services/meditate/downloads";
-import { removeAccountMedia } from "../../../services/meditate/mediaRemoval";
+import { removeAccountMedia } from "../../../services/meditate/mediaStorage";
 import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";
 import {
@@ -83,12 +83,19 @@ describe("downloading", () => {
     await expect(download).rejects.toMatchObject({ code: "response_invalid" });
   });
 
-  it("names a full disk as the cause and leaves no file", async () => {
+  it("names a full disk as the cause", async () => {
     phone.fileStorage.setFreeBytes(1000);
 
     const message = await saveForOffline(account, rainOnTheLake).catch(describeError);
 
     expect(message).toContain("free space");
+  });
+
+  it("leaves no file on a full disk", async () => {
+    phone.fileStorage.setFreeBytes(1000);
+
+    await expect(saveForOffline(account, rainOnTheLake)).rejects.toThrow();
+
     expect(listDownloadedNames()).toEqual([]);
   });
 

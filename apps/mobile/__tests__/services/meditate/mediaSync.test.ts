@@ -1,5 +1,5 @@
 import { saveForOffline } from "../../../services/meditate/downloads";
-import { getCatalogueKey } from "../../../services/meditate/mediaLocations";
+import { getCatalogueKey } from "../../../services/meditate/mediaStorage";
 import { syncMedia } from "../../../services/meditate/mediaSync";
 import { startPlayback } from "../../../services/meditate/startPlayback";
 import { phone, server } from "../../support/fixtures";

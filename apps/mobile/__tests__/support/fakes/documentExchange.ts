@@ -12,7 +12,7 @@ export function createFakeDocumentExchange() {
     setNextFile(content, overrides = {}) {
       const bytes = Uint8Array.from(Buffer.from(content));
       const file = {
-        byteCount: bytes.length,
+        sizeBytes: bytes.length,
         readBytes: jest.fn().mockResolvedValue(bytes),
         release: jest.fn(),
         ...overrides,
