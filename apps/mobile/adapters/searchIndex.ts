@@ -12,8 +12,8 @@ export interface SearchIndex {
   prepare(db: Database): void;
   /** Selects the rows of `source` that contain every phrase, or the newest `SEARCH_RESULT_LIMIT`. */
   createMatchCondition(db: Database, source: SearchSource, phrases: SearchPhrase[]): SQL;
-  /** Runs `deleteAllRows`, which must empty `source`, inside the caller's transaction. */
-  clearSource(db: Database, source: SearchSource, deleteAllRows: () => void): void;
+  /** Runs `deleteRows`, which deletes many rows of `source`, inside the caller's transaction. */
+  runBulkDelete(db: Database, source: SearchSource, deleteRows: () => void): void;
 }
 
 // An index entry's rowid holds the row's time above the row's own rowid. FTS5 returns rowid
@@ -37,13 +37,13 @@ export const fullTextSearchIndex: SearchIndex = {
       ORDER BY rowid DESC LIMIT ${SEARCH_RESULT_LIMIT})`;
   },
 
-  // "secure-delete" rewrites an index page for each word of each row. "delete-all" erases every
-  // page at once.
-  clearSource(db, { table }, deleteAllRows) {
+  // "secure-delete" rewrites an index page for each word of each row. "optimize" rewrites the
+  // whole index once, which also erases the deleted words.
+  runBulkDelete(db, { table }, deleteRows) {
     const index = sql.identifier(`${table}_search`);
     db.run(sql`INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 0)`);
-    deleteAllRows();
-    db.run(sql`INSERT INTO ${index} (${index}) VALUES ('delete-all')`);
+    deleteRows();
+    db.run(sql`INSERT INTO ${index} (${index}) VALUES ('optimize')`);
     db.run(sql`INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`);
   },
 };

@@ -2,9 +2,11 @@ import { and, desc, eq, getTableColumns, ne, sql } from "drizzle-orm";
 import type { SearchIndex } from "../adapters/searchIndex";
 import type { Conversation, ConversationPreview } from "../domain/companion/conversation";
 import type { Database } from "./database";
+import { countMessages } from "./messages";
 import { conversations, messages } from "./schema/conversations";
 import { SEARCH_SOURCES } from "./searchSources";
 
+const BULK_DELETE_MESSAGE_COUNT = 100;
 const NEWEST_FIRST = [desc(conversations.updatedAt), desc(conversations.id)];
 
 export function findConversation(
@@ -68,10 +70,16 @@ export function updateConversation(
 }
 
 /** Cascades to the conversation's messages and memory notes. */
-export function deleteConversation(db: Database, conversationId: string): void {
-  db.delete(conversations).where(eq(conversations.id, conversationId)).run();
+export function deleteConversation(
+  db: Database,
+  index: SearchIndex,
+  conversationId: string,
+): void {
+  const statement = db.delete(conversations).where(eq(conversations.id, conversationId));
+  if (countMessages(db, conversationId) < BULK_DELETE_MESSAGE_COUNT) statement.run();
+  else index.runBulkDelete(db, SEARCH_SOURCES.message, () => statement.run());
 }
 
 export function deleteAllConversations(db: Database, index: SearchIndex): void {
-  index.clearSource(db, SEARCH_SOURCES.message, () => db.delete(conversations).run());
+  index.runBulkDelete(db, SEARCH_SOURCES.message, () => db.delete(conversations).run());
 }

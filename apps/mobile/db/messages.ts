@@ -1,6 +1,7 @@
 import {
   and,
   asc,
+  count,
   desc,
   eq,
   gte,
@@ -82,6 +83,15 @@ export function readMessageWindow(
       .orderBy(asc(messages.createdAt), asc(messages.id))
       .all(),
   };
+}
+
+export function countMessages(db: Database, conversationId: string): number {
+  const row = db
+    .select({ rowCount: count() })
+    .from(messages)
+    .where(eq(messages.conversationId, conversationId))
+    .get();
+  return row?.rowCount ?? 0;
 }
 
 export function hasFlagOrMeditationOffer(db: Database, conversationId: string): boolean {

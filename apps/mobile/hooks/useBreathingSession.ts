@@ -6,6 +6,7 @@ import {
   getBreathPosition,
   PHASE_LABELS,
 } from "../domain/support/breathing";
+import { useAnnouncement } from "./useAnnouncement";
 
 const TICK_INTERVAL_MS = 1000;
 const FINISHED_CUE = "Finished. Take your time.";
@@ -63,12 +64,11 @@ export function useBreathingSession(durationSec: number): BreathingSession {
   };
 }
 
-/** Plays a haptic and announces `cue` to the screen reader each time it changes. */
+/** Plays a haptic and announces `cue` each time it changes. */
 function useCue(cue: string | null): void {
-  const { accessibility, haptics } = useDependencies();
+  const { haptics } = useDependencies();
+  useAnnouncement(cue);
   useEffect(() => {
-    if (cue === null) return;
-    haptics.playImpact();
-    accessibility.announce(cue);
-  }, [accessibility, cue, haptics]);
+    if (cue !== null) haptics.playImpact();
+  }, [cue, haptics]);
 }

@@ -1,11 +1,14 @@
 import { eq, sql } from "drizzle-orm";
 import fc from "fast-check";
 import { fullTextSearchIndex } from "../../adapters/searchIndex";
-import { deleteAllConversations, deleteConversation } from "../../db/conversations";
 import { searchEntries } from "../../db/search";
 import { TABLES } from "../../db/tables";
 import { browserSearchIndex } from "../../dev/browser/searchIndex";
 import { parseSearchQuery } from "../../domain/search/searchQuery";
+import {
+  removeAllConversations,
+  removeConversation,
+} from "../../services/companion/conversations";
 import { storeConversation } from "../support/conversations";
 import { createSampleAccount } from "../support/sampleAccount";
 
@@ -113,25 +116,40 @@ describe("the FTS5 index", () => {
     expect(findTitles("barefoot")).toEqual([]);
   });
 
-  it("keeps no word of a deleted conversation in its storage", () => {
-    expect(readIndexBytes()).toContain("reezing");
+  it.each([2, 100])(
+    "keeps no word of a deleted conversation of %i messages",
+    (messageCount) => {
+      const { id } = storeConversation(account, Array(messageCount).fill("zeppelin"));
+      expect(readIndexBytes()).toContain("eppelin");
 
-    db.delete(TABLES.conversations).run();
+      removeConversation(account, id);
 
-    expect(readIndexBytes()).not.toContain("reezing");
+      expect(readIndexBytes()).not.toContain("eppelin");
+    },
+  );
+
+  it("finds the other conversations after a bulk delete", () => {
+    const { id } = storeConversation(account, Array(100).fill("zeppelin"));
+    storeConversation(account, ["Another zeppelin"]);
+
+    removeConversation(account, id);
+
+    expect(findTitles("zeppelin")).toEqual(["Another zeppelin"]);
   });
 
   it("keeps no word in its storage after all conversations are deleted", () => {
-    deleteAllConversations(db, fullTextSearchIndex);
+    expect(readIndexBytes()).toContain("reezing");
+
+    removeAllConversations(account);
 
     expect(readIndexBytes()).not.toContain("reezing");
   });
 
   it("still erases a conversation's words after all conversations were deleted", () => {
-    deleteAllConversations(db, fullTextSearchIndex);
+    removeAllConversations(account);
     const { id } = storeConversation(account, ["zeppelin"]);
 
-    deleteConversation(db, id);
+    removeConversation(account, id);
 
     expect(readIndexBytes()).not.toContain("eppelin");
   });

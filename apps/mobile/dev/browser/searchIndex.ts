@@ -5,7 +5,7 @@ import { findPhraseRanges } from "../../domain/search/searchQuery";
 /** The browser's SQLite has no FTS5, so this scans the table. */
 export const browserSearchIndex: SearchIndex = {
   prepare: () => undefined,
-  clearSource: (_db, _source, deleteAllRows) => deleteAllRows(),
+  runBulkDelete: (_db, _source, deleteRows) => deleteRows(),
   createMatchCondition(db, { table, getTextSql }, phrases) {
     const matchingRowIds = db
       .values<[number, string]>(

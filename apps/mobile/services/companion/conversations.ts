@@ -58,8 +58,9 @@ export function changePerspective(
 }
 
 export function removeConversation(account: Account, conversationId: string): void {
+  const { searchIndex } = account.runtime.dependencies;
   account.db.transaction((transaction) => {
-    deleteConversation(transaction, conversationId);
+    deleteConversation(transaction, searchIndex, conversationId);
     deleteMessageDraft(transaction, conversationId);
   });
   setLatestReply(account.stores.replies, conversationId, undefined);
@@ -68,8 +69,9 @@ export function removeConversation(account: Account, conversationId: string): vo
 }
 
 export function removeAllConversations(account: Account): void {
+  const { searchIndex } = account.runtime.dependencies;
   account.db.transaction((transaction) => {
-    deleteAllConversations(transaction, account.runtime.dependencies.searchIndex);
+    deleteAllConversations(transaction, searchIndex);
     deleteAllMessageDrafts(transaction);
   });
   account.stores.replies.setState({ latestReplies: {}, drafts: {} });

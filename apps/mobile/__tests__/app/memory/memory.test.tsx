@@ -64,7 +64,7 @@ it("deletes only a conversation's own notes with it", async () => {
   const message = await openEditorForMessage();
   await pressControl("Save");
 
-  deleteConversation(account.db, message.conversationId);
+  deleteConversation(account.db, phone.searchIndex, message.conversationId);
 
   expect(listMemoryNoteTexts(account.db)).toEqual(["Note 1"]);
 });
