@@ -39,7 +39,7 @@ export function listListeningSamples(db: Database, range: TimeRange): Sample[] {
     .map(({ startedAt, value }) => ({ time: new Date(startedAt), value }));
 }
 
-/** Returns the number of dreams on each day that has any. */
+/** Returns the number of dreams for each day with at least one. */
 export function listDreamSamples(db: Database, range: TimeRange): Sample[] {
   return db
     .select({ dreamDate: dreams.dreamDate, value: count() })

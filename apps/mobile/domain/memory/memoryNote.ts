@@ -13,7 +13,7 @@ export const noteFormSchema = z.object({
     .string()
     .trim()
     .min(1, "Write something to remember")
-    .max(NOTE_MAX_LENGTH, `Shorten it to ${NOTE_MAX_LENGTH} characters`),
+    .max(NOTE_MAX_LENGTH, `At most ${NOTE_MAX_LENGTH} characters`),
 });
 
 export const memoryNoteSchema = noteFormSchema.extend({
