@@ -5,7 +5,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, use, useEffect, useRef } from "react";
-import { type HostInstance, Keyboard, View } from "react-native";
+import { type HostInstance, Keyboard, useWindowDimensions, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SCREEN_PADDING, SPACING } from "../../constants/tokens";
@@ -54,6 +54,7 @@ export function SheetPanel({
 }: Omit<SheetProps, "isOpen">): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const { accessibility } = useDependencies();
   const titleRef = useRef<HostInstance>(null);
 
@@ -76,7 +77,9 @@ export function SheetPanel({
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
-        topInset={insets.top + SPACING.sm}
+        topInset={insets.top}
+        // After a window resize, the library does not move a sheet that has no gap above it.
+        maxDynamicContentSize={windowHeight - insets.top - SPACING.sm}
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
