@@ -14,6 +14,8 @@ import type { HomeScene } from "./homeScenes";
 const ARTWORK_HEIGHT = "400%";
 /** The part of the window's height that shows the artwork between the text and the cards. */
 const LANDSCAPE_HEIGHT_FRACTION = 0.265;
+/** Keeps the lower edge behind the first card in a tall window with a small top inset. */
+const ARTWORK_MIN_HEIGHT_FRACTION = 0.48;
 
 interface SceneHeaderProps {
   scene: HomeScene;
@@ -24,14 +26,15 @@ interface SceneHeaderProps {
 export function SceneHeader({ scene, title, subtitle }: SceneHeaderProps): ReactNode {
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
-  const marginBottom = useWindowDimensions().height * LANDSCAPE_HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
   const textStyle = { color: ARTWORK_COLORS[`${scene.contentStyle}Text`] };
 
   return (
-    <View style={{ marginBottom }}>
+    <View style={{ marginBottom: windowHeight * LANDSCAPE_HEIGHT_FRACTION }}>
       <ArtworkBackdrop
         source={ARTWORK[scene.artwork]}
         height={ARTWORK_HEIGHT}
+        minHeight={windowHeight * ARTWORK_MIN_HEIGHT_FRACTION}
         contentPosition="top"
         fadeColor={colors.background}
         fadeStart={0.78}

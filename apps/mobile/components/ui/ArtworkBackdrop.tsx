@@ -6,6 +6,7 @@ import { type DimensionValue, StyleSheet, View } from "react-native";
 interface ArtworkBackdropProps {
   source: ImageProps["source"];
   height: DimensionValue;
+  minHeight?: number;
   /** The six-digit hex colour that the lower edge fades into. */
   fadeColor: string;
   /** Where the fade starts, as a fraction of `height`. */
@@ -17,12 +18,13 @@ interface ArtworkBackdropProps {
 export function ArtworkBackdrop({
   source,
   height,
+  minHeight,
   fadeColor,
   fadeStart = 0.65,
   contentPosition,
 }: ArtworkBackdropProps): ReactNode {
   return (
-    <View aria-hidden style={[styles.backdrop, { height }]}>
+    <View aria-hidden style={[styles.backdrop, { height, minHeight }]}>
       <Image
         source={source}
         contentPosition={contentPosition}
