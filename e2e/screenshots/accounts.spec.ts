@@ -13,6 +13,13 @@ import { expect, test } from "../support/fixtures";
 const LONG_NAME = "Alexandra Wilhelmina Featherstonehaugh";
 const SCENE_HOURS = { morning: 8, focus: 14, unwind: 19, sleep: 23 };
 
+/** Uses the small viewport, whose scroll range is the longest. */
+async function scrollToEnd(page) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 5000);
+}
+
 test("authentication", async ({ page }) => {
   const login = createLogin();
   await page.goto("/");
@@ -94,8 +101,7 @@ test("home", async ({ page }) => {
   await clickButton(page, "Save");
   await page.context().setOffline(true);
   await captureScreen(page, "accounts-home-long-name-offline");
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 600);
+  await scrollToEnd(page);
   await captureScreen(page, "accounts-home-scrolled");
 });
 
@@ -125,11 +131,13 @@ test("profile", async ({ page }) => {
   await captureScreen(page, "accounts-appearance");
   await clickButton(page, "Back");
   await captureScreen(page, "accounts-profile-long-name");
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 2000);
+  await scrollToEnd(page);
   await captureScreen(page, "accounts-profile-end");
   await clickButton(page, "Sign out");
   await captureScreen(page, "accounts-sign-out");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Delete all chats");
+  await captureScreen(page, "accounts-delete-chats");
 });
 
 test("expired sign-in", async ({ page }) => {

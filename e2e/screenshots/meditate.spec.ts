@@ -15,9 +15,10 @@ test.beforeEach(({ page }) => observeAudio(page));
 
 test("library and player", async ({ page }) => {
   await openHome(page);
-  await captureScreen(page, "meditate-suggestion");
   await openLibrary(page);
   await captureScreen(page, "meditate-library");
+  await page.getByRole("radio", { name: "Morning" }).click();
+  await captureScreen(page, "meditate-library-locked");
 
   await getMeditationCard(page, "First Light").click();
   await expectAudioToAdvance(page);

@@ -32,7 +32,7 @@ test("companion memory", async ({ page }) => {
     await saveNote(page, LONG_NOTE);
   }
   await addButton.click();
-  await page.getByText("Your companion will remember this").waitFor({ state: "hidden" });
+  await page.getByText("Note saved").waitFor({ state: "hidden" });
   await captureScreen(page, "memory-full");
 
   await page

@@ -28,6 +28,6 @@ test("passcode", async ({ page }) => {
   await enterPasscode(page, "1111".repeat(4));
   await captureScreen(page, "passcode-delay");
 
-  await clickButton(page, "Forgot passcode?");
+  await clickButton(page, "Forgotten passcode?");
   await captureScreen(page, "passcode-reset");
 });

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { globSync, readFileSync } from "node:fs";
+import { clickButton } from "./clickButton";
 import { API_URL, MAIL_DIRECTORY } from "./environment";
 
 export const MEMBER_LOGIN = { email: "member@example.com", password: "stillmere-dev" };
@@ -67,11 +68,11 @@ export async function submitLogin(page, { email, password }, buttonName) {
 }
 
 export async function submitOnboarding(page) {
-  await page.getByRole("button", { name: "Continue" }).click();
+  await clickButton(page, "Continue");
   await page.getByRole("checkbox", { name: /^Calm/ }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
+  await clickButton(page, "Continue");
   await page.getByRole("checkbox", { name: /not medical care/ }).click();
-  await page.getByRole("button", { name: "Begin" }).click();
+  await clickButton(page, "Begin");
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 }
 

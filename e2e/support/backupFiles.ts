@@ -1,14 +1,16 @@
+import { clickButton } from "./clickButton";
+
 export async function exportData(page) {
   await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: /^Export my data/ }).click();
+  await clickButton(page, /^Export my data/);
   const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Export", exact: true }).click();
+  await clickButton(page, "Export");
   return (await download).path();
 }
 
 /** `file` is a path, or Playwright's `{name, mimeType, buffer}`. */
 export async function chooseBackupFile(page, file) {
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a file" }).click();
+  await clickButton(page, "Choose a file");
   await (await fileChooser).setFiles(file);
 }

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { clickButton } from "./clickButton";
 
 const PASSCODE = "2580";
 
@@ -10,7 +11,7 @@ export async function enterPasscode(page, passcode = PASSCODE) {
 
 export async function setPasscode(page) {
   await page.goto("/settings/passcode");
-  await page.getByRole("button", { name: "Set a passcode" }).click();
+  await clickButton(page, "Set a passcode");
   await enterPasscode(page);
   await enterPasscode(page);
   await expect(page.getByText("Your passcode is on")).toBeVisible();

@@ -7,6 +7,7 @@ import {
   submitLogin,
   submitOnboarding,
 } from "../support/accounts";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 
 test("acceptance 1: sign-up and onboarding lead to the hour's suggestion and empty lists", async ({
@@ -16,7 +17,7 @@ test("acceptance 1: sign-up and onboarding lead to the hour's suggestion and emp
   await page.clock.setSystemTime(new Date("2027-01-08T18:30:00Z"));
   await page.goto("/");
 
-  await page.getByRole("button", { name: "Create an account" }).click();
+  await clickButton(page, "Create an account");
   await submitLogin(page, login, "Create account");
   await page
     .getByLabel("6-digit code")
@@ -33,13 +34,13 @@ test("acceptance 1: sign-up and onboarding lead to the hour's suggestion and emp
 test("the new password signs in after a password reset", async ({ page }) => {
   const login = { ...(await registerAccount()), password: "a new long password" };
   await page.goto("/sign-in");
-  await page.getByRole("button", { name: "Forgotten your password?" }).click();
+  await clickButton(page, "Forgotten your password?");
   await submitLogin(page, login, "Send code");
   await page.getByLabel("6-digit code").fill(await readMailedCode(login.email, 2));
-  await page.getByRole("button", { name: "Sign out" }).click();
+  await clickButton(page, "Sign out");
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
 
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await clickButton(page, "Sign in");
   await submitLogin(page, login, "Sign in");
 
   await expect(

@@ -1,4 +1,5 @@
 import { openHome, openSignedIn } from "../support/accounts";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 
 /** Keeps only what the fake store holds for the store account. */
@@ -16,8 +17,8 @@ test("acceptance 10: Restore after a reinstall activates the plan and removes th
 }) => {
   const lockedSessions = page.getByRole("button", { name: /locked/i });
   await openHome(page);
-  await page.getByRole("button", { name: "Go unlimited" }).click();
-  await page.getByRole("button", { name: /^Subscribe/ }).click();
+  await clickButton(page, "Go unlimited");
+  await clickButton(page, /^Subscribe/);
   await expect(page.getByText("Stillmere Unlimited is active.")).toBeVisible();
   await simulateReinstall(page);
   await openSignedIn(page);
@@ -25,8 +26,8 @@ test("acceptance 10: Restore after a reinstall activates the plan and removes th
   await expect(lockedSessions.first()).toBeVisible();
 
   await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "See plans" }).click();
-  await page.getByRole("button", { name: "Restore purchases" }).click();
+  await clickButton(page, "See plans");
+  await clickButton(page, "Restore purchases");
 
   await expect(page.getByText(/^Yearly · until/)).toBeVisible();
   await page.getByRole("tab", { name: "Meditate" }).click();

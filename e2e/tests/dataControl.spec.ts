@@ -6,6 +6,7 @@ import {
   registerAccount,
 } from "../support/accounts";
 import { chooseBackupFile, exportData } from "../support/backupFiles";
+import { clickButton } from "../support/clickButton";
 import { expect, test } from "../support/fixtures";
 
 const readTables = (filePath) => JSON.parse(readFileSync(filePath, "utf8")).tables;
@@ -17,9 +18,9 @@ test("an export restored into another account at onboarding exports the same ent
   const exportPath = await exportData(page);
   await openSignedIn(page);
 
-  await page.getByRole("button", { name: "Restore from a file" }).click();
+  await clickButton(page, "Restore from a file");
   await chooseBackupFile(page, exportPath);
-  await page.getByRole("button", { name: "Done" }).click();
+  await clickButton(page, "Done");
 
   const restoredTables = readTables(await exportData(page));
   expect(restoredTables.messages).not.toEqual([]);
@@ -36,14 +37,14 @@ test("acceptance 11: deleting the account returns to Welcome, and its credential
   await openHome(page, login);
   await page.getByRole("tab", { name: "Profile" }).click();
 
-  await page.getByRole("button", { name: "Delete account" }).click();
+  await clickButton(page, "Delete account");
   await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
 
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
   await expect(page).toHaveURL(/\/welcome$/);
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await clickButton(page, "Sign in");
   await page.getByRole("textbox", { name: "Email" }).fill(login.email);
   await page.getByLabel("Password", { exact: true }).fill(login.password);
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await clickButton(page, "Sign in");
   await expect(page.getByText("That email and password don't match.")).toBeVisible();
 });

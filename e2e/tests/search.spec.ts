@@ -13,3 +13,16 @@ test("a result found offline opens its conversation", async ({ page, context }) 
 
   await expect(page.getByText(/When did you last laugh like that/)).toBeInViewport();
 });
+
+test("a double tap opens Search once", async ({ page }) => {
+  await openSignedIn(page, JOURNAL_LOGIN);
+  await page.getByRole("tab", { name: "Companion" }).click();
+
+  await page.getByRole("button", { name: "Search" }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await clickButton(page, "Back");
+
+  await expect(page).toHaveURL(/\/companion$/);
+});

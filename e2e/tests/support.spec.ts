@@ -13,3 +13,15 @@ test("the emergency button needs no scrolling in a short window", async ({ page 
   const callButton = page.getByRole("button", { name: /^Call emergency services/ });
   await expect(callButton).toBeInViewport({ ratio: 1 });
 });
+
+test("the Support sheet stays in view when the window shrinks", async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1100 });
+  await page.goto("/legal/notice");
+  await clickButton(page, "Get support now");
+  await expect(page.getByRole("heading", { name: /^You deserve/ })).toBeFocused();
+
+  await page.setViewportSize({ width: 390, height: 520 });
+
+  const callButton = page.getByRole("button", { name: /^Call emergency services/ });
+  await expect(callButton).toBeInViewport({ ratio: 1 });
+});

@@ -11,7 +11,7 @@ export default function NotFoundScreen(): ReactNode {
         artwork="rain"
         title="There's nothing here"
         message="That link doesn't lead anywhere in Stillmere."
-        action={{ label: "Go home", onPress: () => router.replace("/") }}
+        action={{ label: "Go to Home", onPress: () => router.replace("/") }}
       />
     </ScrollScreen>
   );

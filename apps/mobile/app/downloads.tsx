@@ -70,7 +70,7 @@ export default function DownloadsScreen(): ReactNode {
           action={{
             label: "Take a breath",
             icon: "leaf",
-            onPress: () => router.push("/breathe"),
+            onPress: () => router.navigate("/breathe"),
           }}
         />
       )}

@@ -14,7 +14,7 @@ const RESTORE_FACTS: InfoRowProps[] = [
   {
     icon: "document-text",
     title: "Find your export",
-    message: `Look for ${BACKUP_FORMAT} and a date.`,
+    message: `Its name starts with “${BACKUP_FORMAT}”.`,
   },
   {
     icon: "layers",

@@ -37,7 +37,7 @@ it("leads from an unknown route to Home", async () => {
   await createTestAccount();
   await renderApp({ route: "/no/such/route" });
 
-  await pressControl("Go home");
+  await pressControl("Go to Home");
 
   expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
 });

@@ -32,7 +32,7 @@ export default function CompanionScreen(): ReactNode {
           <IconButton
             icon="search"
             label="Search"
-            onPress={() => router.push("/search")}
+            onPress={() => router.navigate("/search")}
           />
         }
       />
@@ -53,7 +53,7 @@ export default function CompanionScreen(): ReactNode {
         }}
         createAction={{
           label: "New conversation",
-          onPress: () => router.push(`/conversation/${NEW_CONVERSATION_ID}`),
+          onPress: () => router.navigate(`/conversation/${NEW_CONVERSATION_ID}`),
         }}
       />
       {conversationToDelete && (

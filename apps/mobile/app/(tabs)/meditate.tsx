@@ -38,7 +38,7 @@ export default function MeditateScreen(): ReactNode {
             <IconButton
               icon="leaf-outline"
               label="Breathe"
-              onPress={() => router.push("/breathe")}
+              onPress={() => router.navigate("/breathe")}
             />
           </>
         }

@@ -31,9 +31,9 @@ export default function ConversationScreen(): ReactNode {
         <EmptyState
           artwork="rain"
           title="This conversation isn't here"
-          message="It may have been deleted from this phone."
+          message="It may have been deleted."
           action={{
-            label: "See conversations",
+            label: "Go to Companion",
             onPress: () => router.dismissTo("/companion"),
           }}
         />

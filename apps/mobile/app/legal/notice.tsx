@@ -11,8 +11,8 @@ export default function NotMedicalNoticeScreen(): ReactNode {
       text={NOT_MEDICAL_NOTICE}
       footer={
         <Button
-          label="Find support now"
-          icon="call"
+          label="Get support now"
+          icon="help-buoy"
           variant="soft"
           onPress={openSupportSheet}
         />

@@ -7,6 +7,7 @@ import { PageHeading } from "../../components/ui/PageHeading";
 import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { ScrollScreen } from "../../components/ui/ScrollScreen";
 import { MAX_NOTE_COUNT } from "../../domain/memory/memoryNote";
+import { formatCount } from "../../domain/text";
 import { useMemoryNotes, useNewNoteInput } from "../../hooks/useMemoryNotes";
 
 export default function EditNoteScreen(): ReactNode {
@@ -21,11 +22,12 @@ export default function EditNoteScreen(): ReactNode {
   if (existingNote || notes.length < MAX_NOTE_COUNT) {
     return <NoteEditor note={existingNote ?? newNoteQuery.data} />;
   }
+  const excessCount = notes.length + 1 - MAX_NOTE_COUNT;
   return (
     <ScrollScreen header={<NavigationBar />}>
       <PageHeading
         title="Memory is full"
-        description="Forget a note to make room for this one."
+        description={`Forget ${formatCount(excessCount, "note")} to make room for a new one.`}
       />
       <NoteList notes={notes} />
     </ScrollScreen>

@@ -15,7 +15,7 @@ export default function MemoryScreen(): ReactNode {
   const addAction: ButtonProps = {
     label: "Add a note",
     icon: "add",
-    onPress: () => router.push("/memory/edit"),
+    onPress: () => router.navigate("/memory/edit"),
   };
 
   if (!notesQuery.isSuccess) return <QueryFallbackScreen query={notesQuery} />;
@@ -24,7 +24,7 @@ export default function MemoryScreen(): ReactNode {
       <ScrollScreen header={<NavigationBar title="Companion memory" />}>
         <EmptyState
           artwork="stones"
-          title="Nothing is remembered unless you ask."
+          title="Nothing is remembered unless you ask"
           message="Add a note here, or choose “Remember this” on a message."
           action={addAction}
         />

@@ -14,9 +14,11 @@ export default function SupportPlanScreen(): ReactNode {
   const openSupportSheet = useOpenSupportSheet();
   if (!planQuery.isSuccess) return <QueryFallbackScreen query={planQuery} />;
 
-  const helpButton = <Chip icon="call" label="Get support" onPress={openSupportSheet} />;
+  const supportButton = (
+    <Chip icon="help-buoy" label="Get support" onPress={openSupportSheet} />
+  );
   return (
-    <ScrollScreen header={<NavigationBar actions={helpButton} />}>
+    <ScrollScreen header={<NavigationBar actions={supportButton} />}>
       <PageHeading
         title="My support plan"
         description="Your own words, ready for a hard moment. They stay on this phone."

@@ -44,7 +44,7 @@ export function DeleteAccountSheet({
 
   function handleSignInAgain(): void {
     handleClose();
-    router.push("/reauthenticate");
+    router.navigate("/reauthenticate");
   }
 
   return (

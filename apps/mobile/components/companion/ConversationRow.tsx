@@ -58,7 +58,7 @@ export function ConversationRow({
         aria-label={`${title}, ${time}, ${previewText}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
-        onPress={() => router.push(`/conversation/${id}`)}
+        onPress={() => router.navigate(`/conversation/${id}`)}
         onLongPress={handleDelete}
         style={isWide && styles.wideCard}
       >

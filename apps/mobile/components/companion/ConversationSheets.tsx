@@ -35,7 +35,7 @@ export function ConversationSheets({
 
   function handleNavigate(route: string): void {
     handleClose();
-    router.push(route);
+    router.navigate(route);
   }
 
   function handleDeleted(): void {

@@ -31,7 +31,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
 
   function handleRemember(): void {
     onClose();
-    router.push(`/memory/edit?messageId=${message.id}`);
+    router.navigate(`/memory/edit?messageId=${message.id}`);
   }
 
   if (isReporting) return <ReportSheet onClose={onClose} />;

@@ -47,7 +47,12 @@ export const MessageRow = memo(function MessageRow({
       )}
       {message.flagged && message.role === "assistant" && (
         <ChipGroup>
-          <Chip label="Get support" icon="heart" isSelected onPress={openSupportSheet} />
+          <Chip
+            label="Get support"
+            icon="help-buoy"
+            isSelected
+            onPress={openSupportSheet}
+          />
         </ChipGroup>
       )}
       {message.offeredMeditationId !== null && (

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EMOTION_COLORS } from "../../constants/palettes";
 import { SPACING } from "../../constants/tokens";
-import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import { type DreamSummary, WAKE_EMOTION_LABELS } from "../../domain/dreams/dream";
+import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import { collapseWhitespace } from "../../domain/text";
 import { useLocale } from "../../hooks/useDevice";
 import { useHasWidthForDecoration, useScaledWindow } from "../../hooks/useScaledWindow";
@@ -15,8 +15,9 @@ import { ChipGroup } from "../ui/Chip";
 import { IconTile } from "../ui/IconTile";
 import { EMOTION_ICONS } from "./emotionIcons";
 
-/** Below this scaled window width, the badges move below the excerpt. */
-const WIDE_LAYOUT_MIN_WIDTH = 375;
+// In a narrower scaled window, or with a longer title, the badges move below the excerpt.
+const INLINE_BADGES_MIN_WINDOW_WIDTH = 375;
+const INLINE_BADGES_MAX_TITLE_LENGTH = 24;
 
 interface DreamCardProps {
   dream: DreamSummary;
@@ -26,8 +27,10 @@ interface DreamCardProps {
 export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
   const router = useRouter();
   const showsIcon = useHasWidthForDecoration();
-  const isWide = useScaledWindow().width >= WIDE_LAYOUT_MIN_WIDTH;
   const { title, wakeEmotion, isInterpreted, recurring } = dream;
+  const hasInlineBadges =
+    useScaledWindow().width >= INLINE_BADGES_MIN_WINDOW_WIDTH &&
+    title.length <= INLINE_BADGES_MAX_TITLE_LENGTH;
   const date = formatDreamDate(dream.dreamDate, now, useLocale());
   const emotion = WAKE_EMOTION_LABELS[wakeEmotion];
   const labelParts = [
@@ -38,7 +41,7 @@ export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
     recurring && "Recurring",
   ];
   const badges = (isInterpreted || recurring) && (
-    <ChipGroup style={isWide && styles.badgeColumn}>
+    <ChipGroup style={hasInlineBadges && styles.badgeColumn}>
       {isInterpreted && <Badge label="Interpreted" icon="sparkles" />}
       {recurring && <Badge label="Recurring" icon="repeat" tone="accent" />}
     </ChipGroup>
@@ -65,12 +68,12 @@ export function DreamCard({ dream, now }: DreamCardProps): ReactNode {
             {date} · {emotion}
           </AppText>
         </View>
-        {isWide && badges}
+        {hasInlineBadges && badges}
       </View>
       <AppText color="textMuted" numberOfLines={2}>
         {collapseWhitespace(dream.excerpt)}
       </AppText>
-      {!isWide && badges}
+      {!hasInlineBadges && badges}
     </PressableCard>
   );
 }

@@ -77,7 +77,7 @@ export function DreamDetailView({ details, onDelete }: DreamDetailViewProps): Re
       {isOutdated && (isInterpreting || hasFailedRequest) && (
         <Banner
           icon="time-outline"
-          message="This interpretation was written for the earlier text."
+          message="This reflection was written for the earlier text."
         />
       )}
       {interpretation && <InterpretationSections interpretation={interpretation} />}

@@ -44,8 +44,8 @@ export function DreamNavigationBar({
         isOpen={isDeleteSheetOpen}
         onClose={() => setIsDeleteSheetOpen(false)}
         title="Delete this dream?"
-        message="The dream and its interpretation will be removed from this phone. Your conversations about it will stay."
-        confirmLabel="Delete"
+        message="The dream and its reflection will be removed from this phone. Your conversations about it stay. This can't be undone."
+        confirmLabel="Delete dream"
         onConfirm={onDelete}
       />
     </>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/tokens";
-import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import type { DreamEntry } from "../../domain/dreams/dream";
+import { formatDreamDate } from "../../domain/dreams/dreamDate";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useLocale } from "../../hooks/useDevice";
 import { AppText } from "../ui/AppText";

@@ -21,7 +21,7 @@ const PROMPTS = {
   failed: {
     icon: "alert-circle",
     tone: "danger",
-    title: "The interpretation didn't finish",
+    title: "The reflection didn't finish",
     message: "Your dream is saved, and nothing was lost.",
     actionLabel: "Retry",
   },
@@ -30,7 +30,7 @@ const PROMPTS = {
     tone: "accent",
     title: "You changed this dream",
     message:
-      "The interpretation below was written for the earlier text. A new one would replace it.",
+      "The reflection below was written for the earlier text. A new one would replace it.",
     actionLabel: "Interpret again",
   },
 } as const;

@@ -62,7 +62,7 @@ export function PendingInterpretation(): ReactNode {
         ))}
       </View>
       <AppText variant="caption" color="textMuted">
-        You can leave this page. The reflection will be waiting here.
+        You can leave this screen. The reflection will be waiting here.
       </AppText>
     </ReflectionCard>
   );

@@ -9,9 +9,9 @@ export function MissingDream(): ReactNode {
   return (
     <ScrollScreen header={<NavigationBar />}>
       <EmptyState
-        artwork="island"
+        artwork="rain"
         title="This dream isn't here"
-        message="It is no longer in the journal on this phone."
+        message="It may have been deleted."
         action={{ label: "Go to Dreams", onPress: () => router.dismissTo("/dreams") }}
       />
     </ScrollScreen>

@@ -42,8 +42,8 @@ export const TERMS: LegalText = {
 };
 
 export const PRIVACY: LegalText = {
-  icon: "lock-closed",
-  title: "Privacy",
+  icon: "shield-checkmark",
+  title: "Privacy policy",
   summary:
     "Your writing is stored on your phone, not on our server. There are no adverts.",
   sections: [
@@ -75,7 +75,7 @@ export const PRIVACY: LegalText = {
 };
 
 export const NOT_MEDICAL_NOTICE: LegalText = {
-  icon: "heart",
+  icon: "information-circle",
   title: "Not medical care",
   summary:
     "Stillmere is a place to reflect and rest. It doesn't diagnose or treat any condition.",

@@ -20,7 +20,7 @@ export function CatalogueErrorState(): ReactNode {
         action={{
           label: "Take a breath",
           icon: "leaf",
-          onPress: () => router.push("/breathe"),
+          onPress: () => router.navigate("/breathe"),
         }}
       />
     );
@@ -31,7 +31,7 @@ export function CatalogueErrorState(): ReactNode {
         artwork="rain"
         title="Sign in to see the library"
         message="Everything you've written is still on this phone."
-        action={{ label: "Sign in", onPress: () => router.push("/reauthenticate") }}
+        action={{ label: "Sign in", onPress: () => router.navigate("/reauthenticate") }}
       />
     );
   }

@@ -12,7 +12,7 @@ export function DownloadsRow(): ReactNode {
       icon="cloud-download"
       label="Downloads"
       value={totalBytes === 0 ? "None" : formatFileSize(totalBytes)}
-      onPress={() => router.push("/downloads")}
+      onPress={() => router.navigate("/downloads")}
     />
   );
 }

@@ -20,6 +20,9 @@ export function RemoveDownloadsSheet({
   const currentMeditation = useMeditationInProgress();
   const meditationIds = meditations.map(({ id }) => id);
   const singleTitle = meditations.length === 1 ? meditations[0]?.title : undefined;
+  const subject = singleTitle
+    ? `“${singleTitle}”`
+    : formatCount(meditations.length, "download");
   const stopsPlayback =
     currentMeditation !== null && meditationIds.includes(currentMeditation.id);
   const message = `You'll need a connection to play ${singleTitle ? "it" : "them"} again. Your favourites and listening history stay.`;
@@ -27,7 +30,7 @@ export function RemoveDownloadsSheet({
     <ConfirmationSheet
       isOpen={isOpen}
       onClose={onClose}
-      title={`Remove ${singleTitle ?? formatCount(meditations.length, "download")}?`}
+      title={`Remove ${subject}?`}
       message={
         stopsPlayback
           ? `${singleTitle ? "It" : currentMeditation.title} will stop playing. ${message}`

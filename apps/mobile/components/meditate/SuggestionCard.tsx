@@ -42,7 +42,7 @@ export function SuggestionCard(): ReactNode {
       title="Breathe"
       details={["No connection needed"]}
       icon="leaf"
-      onPress={() => router.push("/breathe")}
+      onPress={() => router.navigate("/breathe")}
       style={styles.card}
     />
   );

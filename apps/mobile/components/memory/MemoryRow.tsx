@@ -12,7 +12,7 @@ export function MemoryRow(): ReactNode {
       icon="bookmark"
       label="Companion memory"
       value={noteCount ? formatCount(noteCount, "note") : undefined}
-      onPress={() => router.push("/memory")}
+      onPress={() => router.navigate("/memory")}
     />
   );
 }

@@ -29,11 +29,14 @@ export function NoteEditor({ note }: NoteEditorProps): ReactNode {
     resolver: zodResolver(noteFormSchema),
     values: { text: note.text },
   });
-  const { field, fieldState } = useController({ control, name: "text" });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: "text" });
   const guard = useDiscardGuard(formState.isDirty);
 
   function handleSaved(): void {
-    showToast("Your companion will remember this");
+    showToast("Note saved");
     guard.closeScreen();
   }
 
@@ -58,10 +61,11 @@ export function NoteEditor({ note }: NoteEditorProps): ReactNode {
         description="Keep the part that matters. You can change it in Profile at any time."
       />
       <TextField
+        ref={ref}
         label="Note"
         placeholder="I'm caring for my father this year"
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={onChange}
         error={fieldState.error?.message}
         characterLimit={NOTE_MAX_LENGTH}
         autoFocus={note.text === ""}

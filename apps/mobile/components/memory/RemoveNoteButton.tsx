@@ -24,7 +24,7 @@ export function RemoveNoteButton({ note }: RemoveNoteButtonProps): ReactNode {
         onClose={() => setIsConfirming(false)}
         title="Forget this note?"
         message={`“${note.text}” will be deleted, and your companion will no longer see it.`}
-        confirmLabel="Forget it"
+        confirmLabel="Forget note"
         isBusy={removeNote.isPending}
         onConfirm={() => removeNote.mutate(note.id)}
       />

@@ -18,7 +18,7 @@ const PASSCODE_FACTS: InfoRowProps[] = [
     message: "Nothing shows in the app switcher.",
   },
   {
-    icon: "heart",
+    icon: "help-buoy",
     title: "Keeps support open",
     message: "Helplines and breathing need no passcode.",
   },

@@ -63,7 +63,7 @@ export function PasscodeVerification({
       onBack={onBack}
       links={
         <>
-          <TextLink label="Forgot passcode?" onPress={() => setIsResetting(true)} />
+          <TextLink label="Forgotten passcode?" onPress={() => setIsResetting(true)} />
           <TextLink label="Get support" onPress={openSupportSheet} />
         </>
       }

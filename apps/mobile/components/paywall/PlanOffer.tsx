@@ -81,12 +81,12 @@ function RenewalTerms(): ReactNode {
         <TextLink
           label="Terms"
           color="textMuted"
-          onPress={() => router.push("/legal/terms")}
+          onPress={() => router.navigate("/legal/terms")}
         />
         <TextLink
           label="Privacy"
           color="textMuted"
-          onPress={() => router.push("/legal/privacy")}
+          onPress={() => router.navigate("/legal/privacy")}
         />
       </View>
     </View>

@@ -5,10 +5,10 @@ import { showsCaptionsSetting } from "../../domain/meditate/captions";
 import { useCaptionText } from "../../hooks/usePlayback";
 import { useSetting } from "../../hooks/useSetting";
 import { AppText } from "../ui/AppText";
+import { ArtworkChip } from "../ui/ArtworkChip";
 import { ChipGroup } from "../ui/Chip";
 import { FadeIn } from "../ui/FadeIn";
 import { ScreenWakeLock } from "../ui/ScreenWakeLock";
-import { PlayerChip } from "./PlayerChip";
 import { getScrimColor, PANEL_SCRIM_OPACITY } from "./scrim";
 
 /** Reserved for a cue of three lines, so that the controls below do not move between cues. */
@@ -42,7 +42,7 @@ export function CaptionsSwitch(): ReactNode {
   const [showsCaptions, setShowsCaptions] = useSetting(showsCaptionsSetting);
   return (
     <ChipGroup style={styles.switchRow}>
-      <PlayerChip
+      <ArtworkChip
         role="switch"
         icon="logo-closed-captioning"
         label="Captions"

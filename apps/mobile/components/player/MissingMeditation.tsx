@@ -26,11 +26,11 @@ export function MissingMeditation(): ReactNode {
       {status === "error" && <CatalogueErrorState />}
       {status === "success" && (
         <EmptyState
-          artwork="island"
+          artwork="rain"
           title="This session isn't available"
           message="It may have left the library. There are others to choose from."
           action={{
-            label: "Browse sessions",
+            label: "Go to Meditate",
             onPress: () => router.dismissTo("/meditate"),
           }}
         />

@@ -41,7 +41,7 @@ export function PlayerPanel({ meditation }: PlayerPanelProps): ReactNode {
   function handleSignIn(): void {
     // Clears the failure, so that the user returns to the controls.
     controls.stop();
-    router.push("/reauthenticate");
+    router.navigate("/reauthenticate");
   }
 
   if (isInProgress(playback?.phase) || (!playback && availability === "playable")) {

@@ -4,8 +4,8 @@ import { formatDuration } from "../../domain/dateFormat";
 import { SLEEP_TIMER_MINUTES, type SleepTimer } from "../../domain/meditate/sleepTimer";
 import { usePlaybackControls } from "../../hooks/usePlayback";
 import { AppText } from "../ui/AppText";
+import { ArtworkChip } from "../ui/ArtworkChip";
 import { ChipGroup } from "../ui/Chip";
-import { PlayerChip } from "./PlayerChip";
 
 interface SleepTimerPickerProps {
   timer: SleepTimer | null;
@@ -26,7 +26,7 @@ export function SleepTimerPicker({
       </AppText>
       <ChipGroup role="radiogroup" aria-label="Sleep timer" style={styles.chips}>
         {[null, ...SLEEP_TIMER_MINUTES].map((minutes) => (
-          <PlayerChip
+          <ArtworkChip
             key={minutes ?? "off"}
             role="radio"
             label={minutes ? `${minutes} min` : "Off"}

@@ -13,7 +13,7 @@ export function SupportSection(): ReactNode {
       <ListGroup>
         <ListRow icon="help-buoy" label="Get support now" onPress={openSupportSheet} />
         <ListRow
-          icon="heart"
+          icon="clipboard"
           label="My support plan"
           onPress={() => router.navigate("/support-plan")}
         />
@@ -24,12 +24,12 @@ export function SupportSection(): ReactNode {
         />
         <ListRow
           icon="shield-checkmark"
-          label="Privacy"
+          label="Privacy policy"
           onPress={() => router.navigate("/legal/privacy")}
         />
         <ListRow
           icon="document-text"
-          label="Terms"
+          label="Terms of use"
           onPress={() => router.navigate("/legal/terms")}
         />
       </ListGroup>

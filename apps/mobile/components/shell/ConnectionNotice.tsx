@@ -32,7 +32,7 @@ export function ConnectionNotice({
     <Banner
       icon="key-outline"
       message="Your sign-in has expired. You can still read and write."
-      action={{ label: "Sign in", onPress: () => router.push("/reauthenticate") }}
+      action={{ label: "Sign in", onPress: () => router.navigate("/reauthenticate") }}
       isFullWidth={isFullWidth}
     />
   );

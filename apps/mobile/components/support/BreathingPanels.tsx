@@ -12,9 +12,10 @@ import {
 import { formatCount } from "../../domain/text";
 import type { BreathingSession } from "../../hooks/useBreathingSession";
 import { AppText } from "../ui/AppText";
+import { ArtworkChip } from "../ui/ArtworkChip";
 import { Button } from "../ui/Button";
 import { CenteredHeading } from "../ui/CenteredHeading";
-import { Chip, ChipGroup } from "../ui/Chip";
+import { ChipGroup } from "../ui/Chip";
 import { FadeIn } from "../ui/FadeIn";
 import { ProgressBar } from "../ui/ProgressBar";
 import { ScreenWakeLock } from "../ui/ScreenWakeLock";
@@ -43,7 +44,7 @@ export function ReadyPanel({
     >
       <ChipGroup role="radiogroup" aria-label="Length" style={styles.durations}>
         {BREATHING_DURATIONS_MIN.map((minutes) => (
-          <Chip
+          <ArtworkChip
             key={minutes}
             role="radio"
             label={`${minutes} min`}

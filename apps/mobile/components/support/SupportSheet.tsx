@@ -54,11 +54,7 @@ export function SupportSheet({
       {isShort && <AppText color="textMuted">{EMERGENCY_NOTICE}</AppText>}
       <ListGroup>
         {canOpenPlan && (
-          <ListRow
-            icon="document-text"
-            label="My support plan"
-            onPress={handleOpenPlan}
-          />
+          <ListRow icon="clipboard" label="My support plan" onPress={handleOpenPlan} />
         )}
         <ListRow icon="leaf" label="Breathe for a minute" onPress={onBreathe} />
         <ListRow

@@ -13,7 +13,7 @@ export function DiscardChangesSheet({ guard }: DiscardChangesSheetProps): ReactN
       onClose={guard.keepEditing}
       title="Discard your changes?"
       message="What you changed here hasn't been saved."
-      confirmLabel="Discard"
+      confirmLabel="Discard changes"
       onConfirm={guard.closeScreen}
     />
   );

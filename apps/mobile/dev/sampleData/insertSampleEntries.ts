@@ -3,8 +3,8 @@ import type { Cryptography } from "../../adapters/cryptography";
 import type { Database } from "../../db/database";
 import { TABLES } from "../../db/tables";
 import { toCalendarDate } from "../../domain/calendarDate";
+import { createConversationTitle } from "../../domain/companion/conversation";
 import type { Credentials } from "../../domain/credentials";
-import { truncateText } from "../../domain/text";
 import { SAMPLE_CONVERSATIONS, type SampleConversation } from "./sampleConversations";
 import { SAMPLE_DREAMS, type SampleDream } from "./sampleDreams";
 
@@ -88,7 +88,7 @@ function insertConversation(
     .values({
       ...createTimestamps(daysAgo, 1),
       id: conversationId,
-      title: truncateText(texts[0], 40),
+      title: createConversationTitle(texts[0]),
       origin: "free",
       perspective: "balanced",
     })

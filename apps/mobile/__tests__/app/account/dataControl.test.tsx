@@ -249,7 +249,7 @@ describe("delete account", () => {
 describe("legal pages", () => {
   it.each([
     ["/legal/terms", "Terms of use"],
-    ["/legal/privacy", "Privacy"],
+    ["/legal/privacy", "Privacy policy"],
     ["/legal/notice", "Not medical care"],
   ])("opens %s while signed out", async (route, heading) => {
     await renderApp({ route });

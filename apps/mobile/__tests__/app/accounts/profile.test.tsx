@@ -36,7 +36,7 @@ it("keeps the saved name when the user discards an edit", async () => {
   await editName("Sofía");
 
   await pressControl("Back");
-  await pressControl("Discard");
+  await pressControl("Discard changes");
 
   expect(getRow("Name, Ana")).toBeVisible();
 });
@@ -106,8 +106,8 @@ it.each([
   ["My support plan", "/support-plan"],
   ["Restore from a file", "/restore"],
   ["Not medical care", "/legal/notice"],
-  ["Privacy", "/legal/privacy"],
-  ["Terms", "/legal/terms"],
+  ["Privacy policy", "/legal/privacy"],
+  ["Terms of use", "/legal/terms"],
 ])("leads from %j to %s", async (label, expected) => {
   await pressControl(label);
 

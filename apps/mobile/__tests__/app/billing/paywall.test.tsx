@@ -87,7 +87,7 @@ describe("plans", () => {
 
   it.each([
     ["Terms", "Terms of use"],
-    ["Privacy", "Privacy"],
+    ["Privacy", "Privacy policy"],
   ])("links to %s", async (label, heading) => {
     await openPaywall();
 

@@ -101,7 +101,7 @@ describe("an interpreted dream", () => {
     await pressControl(/^One more room/);
 
     await pressControl("Delete dream");
-    await pressControl("Delete");
+    await pressControl("Delete dream");
 
     expect(screen.getByText("Your dream journal is empty.")).toBeVisible();
     expect(listRows("interpretations")).toEqual([]);

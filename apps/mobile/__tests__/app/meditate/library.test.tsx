@@ -88,7 +88,7 @@ describe("with a cached catalogue", () => {
   it("leads from an unknown meditation to the library", async () => {
     const app = await renderApp({ route: "/player/unknown" });
 
-    await pressControl("Browse sessions");
+    await pressControl("Go to Meditate");
 
     expect(app.getPathname()).toBe("/meditate");
   });

@@ -84,9 +84,9 @@ it("removes a note after confirmation", async () => {
   await renderApp({ route: "/memory" });
 
   await pressControl("Forget: Note 1");
-  await pressControl("Forget it");
+  await pressControl("Forget note");
 
-  expect(await screen.findByText("Nothing is remembered unless you ask.")).toBeVisible();
+  expect(await screen.findByText("Nothing is remembered unless you ask")).toBeVisible();
 });
 
 it("refuses a note of 201 characters", async () => {
@@ -94,7 +94,7 @@ it("refuses a note of 201 characters", async () => {
 
   await saveNote("a".repeat(201));
 
-  expect(screen.getByText("Shorten it to 200 characters")).toBeVisible();
+  expect(screen.getByText("At most 200 characters")).toBeVisible();
 });
 
 it("keeps the text in the editor when the disk is full", async () => {
@@ -139,9 +139,25 @@ describe("with 20 notes", () => {
     await openEditorForMessage();
 
     await pressControl("Forget: Note 7");
-    await pressControl("Forget it");
+    await pressControl("Forget note");
 
     expect(await screen.findByLabelText("Note")).toHaveDisplayValue(MESSAGE_TEXT);
+  });
+
+  it("marks the notes beyond the limit as not in use", async () => {
+    addNotes(3);
+
+    await renderApp({ route: "/memory" });
+
+    expect(screen.getAllByText(/^Not in use/)).toHaveLength(3);
+  });
+
+  it("counts the notes beyond the limit among those to forget", async () => {
+    addNotes(3);
+
+    await openEditorForMessage();
+
+    expect(screen.getByText(/^Forget 4 notes/)).toBeVisible();
   });
 
   it("limits a request to 20 notes when more are stored", () => {

@@ -23,7 +23,7 @@ async function leaveApp(durationMs) {
 }
 
 async function submitAccountPassword(password) {
-  await pressControl("Forgot passcode?");
+  await pressControl("Forgotten passcode?");
   await enterText("Password", password);
   await pressControl("Continue");
 }

@@ -125,7 +125,7 @@ describe("with entries, offline", () => {
     await pressControl(/^One more room/);
 
     await pressControl("Delete dream");
-    await pressControl("Delete");
+    await pressControl("Delete dream");
 
     expect(screen.getByRole("heading", { name: "Door" })).toBeVisible();
     expect(screen.queryByText("One more room")).toBeNull();

@@ -98,7 +98,7 @@ describe("a result", () => {
     await pressControl(/Dream reflection/);
 
     await pressControl("Delete dream");
-    await pressControl("Delete");
+    await pressControl("Delete dream");
 
     expect(screen.getByText("Nothing found")).toBeVisible();
   });

@@ -114,7 +114,7 @@ describe("unsaved text", () => {
   it("is dropped after the discard is confirmed", async () => {
     await pressControl("Back");
 
-    await pressControl("Discard");
+    await pressControl("Discard changes");
 
     expect(app.getPathname()).toBe("/support-plan");
     expect(listSavedTexts()).toEqual(["My sister"]);

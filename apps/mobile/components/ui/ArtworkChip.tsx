@@ -3,28 +3,31 @@ import { StyleSheet } from "react-native";
 import { RADIUS, SIZES } from "../../constants/tokens";
 import { useColors } from "../../context/PaletteContext";
 import { useDependencies } from "../../context/RuntimeContext";
-import { AppText } from "../ui/AppText";
-import { getButtonColors } from "../ui/Button";
-import { Icon, type IconName } from "../ui/Icon";
-import { PressableScale } from "../ui/PressableScale";
+import { AppText } from "./AppText";
+import { getButtonColors } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { PressableScale } from "./PressableScale";
 
-interface PlayerChipProps {
+interface ArtworkChipProps {
   label: string;
   role: "radio" | "switch";
   isSelected: boolean;
   onPress: () => void;
+  accessibilityLabel?: string;
   icon?: IconName;
   isDisabled?: boolean;
 }
 
-export function PlayerChip({
+/** A chip for the always dark screens, in the colours of their buttons. */
+export function ArtworkChip({
   label,
   role,
   isSelected,
   onPress,
+  accessibilityLabel = label,
   icon,
   isDisabled,
-}: PlayerChipProps): ReactNode {
+}: ArtworkChipProps): ReactNode {
   const { haptics } = useDependencies();
   const { content, container } = getButtonColors(
     isSelected ? "moonlight" : "translucent",
@@ -33,7 +36,7 @@ export function PlayerChip({
   return (
     <PressableScale
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => {
