@@ -33,7 +33,9 @@ test("support sheet", async ({ page }) => {
         url.startsWith("tel:") ? new target("") : new target(url, base),
     });
   });
-  await clickButton(page, /^Call emergency services/);
+  // The title gets focus when the sheet has finished opening.
+  await expect(page.getByRole("heading", { name: /^You deserve/ }).last()).toBeFocused();
+  await clickButton(page, "Call emergency services · 911");
   await captureScreen(page, "support-sheet-cannot-dial");
 });
 

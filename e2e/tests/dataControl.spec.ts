@@ -18,7 +18,7 @@ test("an export restored into another account at onboarding exports the same ent
   const exportPath = await exportData(page);
   await openSignedIn(page);
 
-  await clickButton(page, "Restore from a file");
+  await clickButton(page, /^Restore from a file/);
   await chooseBackupFile(page, exportPath);
   await clickButton(page, "Done");
 
