@@ -54,7 +54,7 @@ def _select_name(guide_name: str, dream_text: str) -> str:
 def _compose_waking_links(theme: str, life_context: str) -> str:
     if quote := select_quote(life_context):
         return (
-            f"You wrote “{quote}”, and the dream’s sense of {theme} may be one way of working "
+            f"You wrote “{quote}”, and the dream's sense of {theme} may be one way of working "
             "through that. Only you can say whether it fits."
         )
     return (

@@ -38,9 +38,9 @@ async def test_reply_quotes_the_user(signed_in_client):
     ("text", "expected_text"),
     [
         ("Hi there!", "Hello."),
-        ("ok, thanks", "You’re welcome."),
+        ("ok, thanks", "You're welcome."),
         ("Thank you, good night", "Go gently."),
-        ("Are you a real person?", "I’m an AI"),
+        ("Are you a real person?", "I'm an AI"),
         ("What should I do?", "“What should I do?”"),
         ("眠れません。", "only knows English"),
     ],
