@@ -66,10 +66,10 @@ export function useAutoScroll<Item>(
     const offset = nativeEvent.contentOffset.y;
     const contentHeight = nativeEvent.contentSize.height;
     const distanceToEnd = contentHeight - nativeEvent.layoutMeasurement.height - offset;
-    // Content that shrinks also lowers the offset.
+    // Measuring rows also lowers the offset, and it changes the content height either way.
     const hasScrolledUp =
       offset < scrollState.current.offset &&
-      contentHeight >= scrollState.current.contentHeight;
+      contentHeight === scrollState.current.contentHeight;
     Object.assign(scrollState.current, { offset, contentHeight });
 
     if (distanceToEnd <= END_TOLERANCE) setPaused(false);

@@ -13,11 +13,11 @@ beforeEach(async () => {
   account = await createTestAccount();
 });
 
-async function scrollListTo(offset) {
+async function scrollListTo(offset, contentHeight = 3000) {
   await fireEvent.scroll(screen.getByTestId("message-list"), {
     nativeEvent: {
       contentOffset: { x: 0, y: offset },
-      contentSize: { width: 400, height: 3000 },
+      contentSize: { width: 400, height: contentHeight },
       layoutMeasurement: { width: 400, height: 900 },
     },
   });
@@ -57,6 +57,18 @@ describe("scrolling", () => {
 
     expect(scrollToEnd).toHaveBeenCalled();
   });
+
+  it.each([2940, 3060])(
+    "keeps following when a new content height of %i lowers the offset",
+    async (contentHeight) => {
+      await scrollListTo(2000, contentHeight);
+      scrollToEnd.mockClear();
+
+      await growContent();
+
+      expect(scrollToEnd).toHaveBeenCalled();
+    },
+  );
 
   it("scrolls again in the next frame, after Android has mounted the new size", async () => {
     await growContent();
